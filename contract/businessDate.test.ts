@@ -1,0 +1,27 @@
+import { addDays, getBusinessDate } from './businessDate';
+
+const timeZone = 'America/New_York';
+
+it("uses the store's time zone", () => {
+  expect(getBusinessDate('2027-06-02T02:30:00.000Z', { timeZone, dayStartHour: 0 })).toBe(
+    '2027-06-01',
+  );
+});
+
+it.each([
+  ['2027-01-08T23:59:59-05:00', '2027-01-08'],
+  ['2027-01-09T01:30:00-05:00', '2027-01-08'],
+  ['2027-01-09T04:00:00-05:00', '2027-01-09'],
+])('assigns %s to %s when the day starts at 04:00', (time, expected) => {
+  expect(getBusinessDate(time, { timeZone, dayStartHour: 4 })).toBe(expected);
+});
+
+it('starts the day at the wall-clock hour when daylight saving begins', () => {
+  expect(getBusinessDate('2027-03-14T04:30:00-04:00', { timeZone, dayStartHour: 4 })).toBe(
+    '2027-03-14',
+  );
+});
+
+it('adds days across a year boundary', () => {
+  expect(addDays('2027-01-08', -90)).toBe('2026-10-10');
+});
