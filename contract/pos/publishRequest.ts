@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import type { BranchProfile } from '../branch';
+import { COLLECTION_NAMES, type CollectionName } from '../collections';
+import { idSchema } from '../fields';
+import { createRecordSchemas } from '../records';
+import { createPosDatetimeSchema, posDecimalSchema } from './fields';
+
+/** Creates the schema of `POST /v1/records`. A key may be null, as serializers write an unset one. */
+export function createPublishRequestSchema({ timeZone }: Pick<BranchProfile, 'timeZone'>) {
+  const records = createRecordSchemas({
+    decimal: posDecimalSchema,
+    datetime: createPosDatetimeSchema(timeZone),
+  });
+  const owner = { branchId: z.string().nullish() };
+  return z.strictObject({
+    isBackfill: z.boolean().nullish().describe('A history upload, which derives no alerts.'),
+    snapshot: records.snapshot.extend(owner).nullish(),
+    sales: z.array(records.sales.extend(owner)).nullish(),
+    products: z.array(records.products.extend(owner)).nullish(),
+    accounts: z.array(records.accounts.extend(owner)).nullish(),
+    cashflow: z.array(records.cashflow.extend(owner)).nullish(),
+    parties: z.array(records.parties.extend(owner)).nullish(),
+    ledger: z.array(records.ledger.extend(owner)).nullish(),
+    reports: z.array(records.reports.extend(owner)).nullish(),
+    alerts: z.array(records.alerts.extend(owner)).nullish(),
+    deletedIds: z
+      .partialRecord(z.enum(COLLECTION_NAMES).exclude(['snapshot']), z.array(idSchema).nullish())
+      .nullish(),
+  });
+}
+
+type PublishRequestSchema = ReturnType<typeof createPublishRequestSchema>;
+
+/** What a POS sends. */
+export type PublishRequestBody = z.input<PublishRequestSchema>;
+/** A valid body, with its decimals and datetimes in their stored forms. */
+export type PublishRequest = z.output<PublishRequestSchema>;
+/** A record of the data model, without the fields that the server sets. */
+export type PosRecord<Name extends CollectionName> = z.output<
+  ReturnType<typeof createRecordSchemas>[Name]
+>;
