@@ -1,0 +1,34 @@
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
+import { useTheme } from '@/theme/ThemeProvider';
+import { getFontScaleLimit, getFontStyle, TEXT_VARIANTS } from '@/theme/typography';
+
+/** The themed text input of `SearchField` and `TextField`, which draw its focus border. */
+export function Input({ style, ...inputProps }: TextInputProps & { value: string }) {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={getFontScaleLimit('body')}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.accent}
+      style={[
+        styles.input,
+        getFontStyle('regular', inputProps.value),
+        { color: colors.text },
+        style,
+      ]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

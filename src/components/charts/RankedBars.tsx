@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatQuantity } from '@/domain/numberFormat';
+import { SPACING } from '@/theme/layout';
+import type { Decimal } from '@contract/fields';
+
+import { Amount } from '../Amount';
+import { useMoneyFormat } from '../FormatProvider';
+import { ProgressBar } from '../ProgressBar';
+import { SplitRow } from '../SplitRow';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+
+interface RankedBarsProps {
+  /** In display order. */
+  items: readonly { label: string; value: Decimal; onPress?: () => void }[];
+  valueType?: 'quantity' | 'money';
+}
+
+/** Horizontal bars below their labels. In the library's layout, long labels shrink the plot. */
+export function RankedBars({ items, valueType = 'quantity' }: RankedBarsProps) {
+  const { locale } = useMoneyFormat();
+  const maxValue = Math.max(0, ...items.map(({ value }) => Number(value)));
+  return (
+    <View>
+      {items.map(({ label, value, onPress }, index) => {
+        const content = (
+          <>
+            <SplitRow>
+              <Typography style={styles.label}>{label}</Typography>
+              {valueType === 'money' ? (
+                <Amount variant="mono" tone="textMuted" value={value} />
+              ) : (
+                <Typography variant="mono" tone="textMuted">
+                  {formatQuantity(value, locale)}
+                </Typography>
+              )}
+            </SplitRow>
+            <ProgressBar fraction={Number(value) / maxValue} height={6} />
+          </>
+        );
+        return onPress ? (
+          <Touchable key={index} onPress={onPress} style={styles.item}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={index} accessible style={styles.item}>
+            {content}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { justifyContent: 'center', gap: SPACING.xs, paddingVertical: 5 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});
