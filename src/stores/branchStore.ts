@@ -1,0 +1,132 @@
+import { createStore } from 'zustand/vanilla';
+
+import { openBranchCache, type BranchCache } from '@/cache/branchCache';
+import { createMemoryCache } from '@/cache/partitionStorage';
+import { createBranchConnection, type BranchConnection } from '@/pairing/branchConnection';
+import { deleteBranchData } from '@/pairing/deleteBranchData';
+import { createDeviceTokens } from '@/pairing/deviceTokens';
+import { createPairing, loadPairings, savePairing, type Pairing } from '@/pairing/pairingStorage';
+import { redeemCode, type PairingFailure } from '@/pairing/redeemCode';
+import type { Services } from '@/services';
+import type { BranchProfile } from '@contract/branch';
+
+export interface PairedBranch {
+  id: string;
+  pairing: Pairing;
+  cache: BranchCache;
+  connection: BranchConnection;
+}
+
+export interface BranchState {
+  branches: PairedBranch[];
+  loadBranches(): Promise<void>;
+  /** Adds the branch, or replaces its token. Rejects when the phone cannot store the pairing. */
+  pairBranch(codeText: string): Promise<{ profile: BranchProfile } | { failure: PairingFailure }>;
+  /** Rejects, and keeps the branch listed, when its data cannot be deleted. */
+  unpairBranch(branchId: string): Promise<void>;
+  /** Applies `changes` at once and then saves them. Does nothing for an unpaired branch. */
+  updatePairing(branchId: string, changes: Partial<Pairing>): Promise<void>;
+  clearCaches(): Promise<void>;
+  flushUnpairQueue(): Promise<void>;
+}
+
+export type BranchStore = ReturnType<typeof createBranchStore>;
+
+export function findBranch(state: BranchState, branchId: string | null): PairedBranch | undefined {
+  return state.branches.find(({ id }) => id === branchId);
+}
+
+/** The first branch is active until the user chooses one, and after the chosen one is unpaired. */
+export function findActiveBranch(state: BranchState, activeBranchId: string | null) {
+  return findBranch(state, activeBranchId) ?? state.branches[0];
+}
+
+export function createBranchStore(services: Services) {
+  const { backend, keyValueStore } = services;
+  const memory = createMemoryCache();
+  const tokens = createDeviceTokens(services);
+  const createConnection = (branchId: string, customToken?: string) =>
+    createBranchConnection(backend, tokens, branchId, customToken);
+
+  async function openBranch(pairing: Pairing, customToken?: string): Promise<PairedBranch> {
+    const { id } = pairing.profile;
+    const cache = await openBranchCache(services, memory, id);
+    return { id, pairing, cache, connection: createConnection(id, customToken) };
+  }
+
+  return createStore<BranchState>()((set, get) => {
+    const addBranch = (branch: PairedBranch) => set({ branches: [...get().branches, branch] });
+
+    function updateBranch(id: string, changes: Partial<PairedBranch>): void {
+      const { branches } = get();
+      set({ branches: branches.map((each) => (each.id === id ? { ...each, ...changes } : each)) });
+    }
+
+    return {
+      branches: [],
+      flushUnpairQueue: tokens.flushUnpairQueue,
+
+      async loadBranches() {
+        const pairings = await loadPairings(keyValueStore);
+        set({ branches: await Promise.all(pairings.map((pairing) => openBranch(pairing))) });
+      },
+
+      async pairBranch(codeText) {
+        const result = await redeemCode(services, codeText);
+        if ('failure' in result) return result;
+
+        const { branch, deviceToken, customToken } = result;
+        await tokens.replaceToken({ branchId: branch.id, deviceToken });
+        const pairing = createPairing(branch, findBranch(get(), branch.id)?.pairing);
+        await savePairing(keyValueStore, pairing);
+
+        const previous = findBranch(get(), branch.id);
+        if (previous) {
+          previous.connection.close();
+          updateBranch(branch.id, {
+            pairing,
+            connection: createConnection(branch.id, customToken),
+          });
+        } else {
+          addBranch(await openBranch(pairing, customToken));
+        }
+        void tokens.flushUnpairQueue();
+        return { profile: pairing.profile };
+      },
+
+      async unpairBranch(branchId) {
+        const branch = findBranch(get(), branchId);
+        if (!branch) return;
+        branch.connection.close();
+        set({ branches: get().branches.filter(({ id }) => id !== branchId) });
+        try {
+          await deleteBranchData(services, tokens, branchId, branch.cache);
+        } catch (error) {
+          addBranch({ ...branch, connection: createConnection(branchId) });
+          throw error;
+        }
+      },
+
+      async updatePairing(branchId, changes) {
+        const branch = findBranch(get(), branchId);
+        if (!branch) return;
+        const pairing = { ...branch.pairing, ...changes };
+        updateBranch(branchId, { pairing });
+        await savePairing(keyValueStore, pairing);
+      },
+
+      async clearCaches() {
+        for (const { id, cache, connection } of get().branches) {
+          connection.close();
+          try {
+            await cache.deleteAll();
+            await services.sharing.deleteSharedFiles(id);
+            await get().updatePairing(id, { lastSyncAt: null });
+          } finally {
+            updateBranch(id, { connection: createConnection(id) });
+          }
+        }
+      },
+    };
+  });
+}

@@ -1,0 +1,38 @@
+import { createStore } from 'zustand/vanilla';
+
+import { parseSettings, type Settings } from '@/domain/settings';
+import { FORMAT_VERSION } from '@/lib/formatVersion';
+import { parseJson } from '@/lib/parseJson';
+import type { KeyValueStore } from '@/services/storage';
+
+import type { ToastStore } from './toastStore';
+
+const STORAGE_KEY = 'settings';
+
+export interface SettingsState extends Settings {
+  loadSettings(): Promise<void>;
+  /** Applies `changes` at once, and shows a toast when they cannot be saved. */
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+}
+
+export type SettingsStore = ReturnType<typeof createSettingsStore>;
+
+export function createSettingsStore(storage: KeyValueStore, toasts: ToastStore) {
+  return createStore<SettingsState>()((set, get) => ({
+    ...parseSettings({}),
+
+    async loadSettings() {
+      set(parseSettings(parseJson(await storage.getItem(STORAGE_KEY))));
+    },
+
+    async updateSettings(changes) {
+      set(changes);
+      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...parseSettings(get()) });
+      try {
+        await storage.setItem(STORAGE_KEY, text);
+      } catch {
+        toasts.getState().showToast('Could not save this change — free up some storage');
+      }
+    },
+  }));
+}
