@@ -1,4 +1,4 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore, type Context } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { BranchCache } from '@/cache/branchCache';
@@ -13,11 +13,16 @@ import { findActiveBranch, type PairedBranch } from './branchStore';
 import { useBranches, useDevice, useSettings, useSync } from './hooks';
 import { getSyncActivity, type SyncActivity } from './syncStore';
 
-/** Two contexts, because the pairing changes with every sync and lists must not render again. */
-export const BranchContext = createContext<{ profile: BranchProfile; cache: BranchCache } | null>(
-  null,
-);
-export const PairingContext = createContext<Pairing | null>(null);
+// Separate contexts, because the pairing changes with every sync and lists must not render again.
+export const PairingContext = createContext<Pairing | undefined>(undefined);
+export const ProfileContext = createContext<BranchProfile | undefined>(undefined);
+export const BranchCacheContext = createContext<BranchCache | undefined>(undefined);
+
+function useScopedValue<Value>(context: Context<Value | undefined>): Value {
+  const value = use(context);
+  if (!value) throw new Error('A branch hook requires a BranchScope ancestor with a branch');
+  return value;
+}
 
 export function useActiveBranch(): PairedBranch | undefined {
   const activeBranchId = useSettings((state) => state.activeBranchId);
@@ -25,16 +30,12 @@ export function useActiveBranch(): PairedBranch | undefined {
 }
 
 /** Returns the branch of the enclosing BranchScope. The hooks below read that branch too. */
-export function useBranch() {
-  const branch = use(BranchContext);
-  if (!branch) throw new Error('useBranch was called outside BranchScope');
-  return branch;
+export function useBranch(): { profile: BranchProfile; cache: BranchCache } {
+  return { profile: useScopedValue(ProfileContext), cache: useScopedValue(BranchCacheContext) };
 }
 
 export function usePairing(): Pairing {
-  const pairing = use(PairingContext);
-  if (!pairing) throw new Error('usePairing was called outside BranchScope');
-  return pairing;
+  return useScopedValue(PairingContext);
 }
 
 export function useBranchStatus(): BranchStatus {

@@ -16,11 +16,13 @@ export async function runSyncPass(context: SyncContext): Promise<BranchDocument>
   // Read first: the alert check can move its cursor past the branch document that follows.
   const index = context.cache.getIndex();
   const branch = await context.session.getBranch();
-  const today = getBusinessDate(
-    Math.max(Date.now(), Date.parse(branch.lastPublishedAt ?? branch.updatedAt)),
-    branch,
-  );
+  if (branch.lastPublishedAt === null) {
+    // Any cached record is from a branch that was since created again under the same id.
+    if (index.verifiedDate !== null) await getWritableCache(context).deleteAll();
+    return branch;
+  }
 
+  const today = getBusinessDate(Math.max(Date.now(), Date.parse(branch.lastPublishedAt)), branch);
   await resetRejectedCursors(context, index, branch, today);
   if (isAwaitingFirstPage(context)) {
     await syncCollection(context, 'snapshot', branch);
@@ -32,11 +34,9 @@ export async function runSyncPass(context: SyncContext): Promise<BranchDocument>
   await Promise.allSettled(loads);
   await Promise.all(loads);
 
-  if (branch.lastPublishedAt) {
-    const cutoffDate = getCutoffDate(branch.lastPublishedAt, branch);
-    for (const name of COLLECTION_NAMES) {
-      await getWritableCache(context).pruneCollection(name, cutoffDate);
-    }
+  const cutoffDate = getCutoffDate(branch.lastPublishedAt, branch);
+  for (const name of COLLECTION_NAMES) {
+    await getWritableCache(context).pruneCollection(name, cutoffDate);
   }
   await getWritableCache(context).setVerifiedDate(today);
   return branch;

@@ -1,0 +1,28 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useActiveBranch } from '@/stores/branchHooks';
+import { useSettings } from '@/stores/hooks';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+import { BranchScope } from './BranchScope';
+import { SystemBars } from './SystemBars';
+import { ToastHost } from './ToastHost';
+
+/** The providers and overlays around every screen. Sheets render at their provider, so it is last. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const appearance = useSettings((state) => state.appearance);
+  const activeBranch = useActiveBranch();
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider appearance={appearance}>
+        <SystemBars />
+        <BranchScope branch={activeBranch}>
+          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        </BranchScope>
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+
+import { useBranches } from '@/stores/hooks';
+import { useTheme } from '@/theme/ThemeProvider';
+
+export function RootStack() {
+  const hasBranch = useBranches((state) => state.branches.length > 0);
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasBranch}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="branches" />
+          <Stack.Screen name="sale" />
+          <Stack.Screen name="product" />
+          <Stack.Screen name="barcode" />
+          <Stack.Screen name="ledger" />
+          <Stack.Screen name="alerts" />
+          <Stack.Screen name="settings" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasBranch}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Screen name="scan" />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import { filterByTerms, normalizeText, parseSearchTerms } from './search';
+
+const isMatch = (searchText, name) =>
+  filterByTerms([{ searchText: normalizeText(name) }], parseSearchTerms(searchText)).length === 1;
+
+it.each([
+  ['clementine', 'Clémentines'],
+  ['MILK oat', 'Oat milk'],
+  ['(', 'Rice (5 kg)'],
+  ['  ', 'Oat milk'],
+  ['baker’s', "Baker's yeast"],
+  ['smorrebrod', 'Smørrebrød'],
+  ['ｺｰﾋｰ', 'ドリップコーヒー'],
+  ['ارز ٥', 'أَرز 5 كغ'],
+])('%j finds %j', (searchText, name) => {
+  expect(isMatch(searchText, name)).toBe(true);
+});
+
+it.each([
+  ['.*', 'Oat milk'],
+  ['oat soy', 'Oat milk'],
+])('%j does not find %j', (searchText, name) => {
+  expect(isMatch(searchText, name)).toBe(false);
+});
