@@ -40,5 +40,12 @@ export function ChangeChip({ percent, caption }: ChangeChipProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 7, rowGap: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 7,
+    rowGap: 2,
+    paddingVertical: 2,
+  },
 });

@@ -7,6 +7,7 @@ import { TIMING } from '@/theme/motion';
 
 import { FittedText } from './FittedText';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
 /** The distance from the touch target to the track, and from the track to the thumb. */
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { width, onLayout } = useMeasuredWidth();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const thumbIndex = useDerivedValue(() => withTiming(selectedIndex, TIMING));
@@ -52,7 +54,7 @@ export function SegmentedControl<Value extends string | number>({
           style={styles.segment}
         >
           <FittedText
-            variant="callout"
+            variant={isCompact ? 'label' : 'callout'}
             weight="semibold"
             align="center"
             tone={index === selectedIndex ? 'text' : 'textMuted'}

@@ -5,7 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useTheme } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/typography';
-import { isZero } from '@contract/decimal';
 
 import { useMoneyFormat } from '../FormatProvider';
 import { useMeasuredWidth } from '../useMeasuredWidth';
@@ -34,7 +33,6 @@ interface CanvasProps {
   theme: CartesianChartTheme;
   legend: false;
   showHorizontalGridLines: true;
-  yDomain: [number, number] | undefined;
   formatXLabel: (value: unknown, index: number) => string;
   formatYLabel: (value: number) => string;
 }
@@ -72,7 +70,6 @@ export function ChartFrame({
     getNearestIndex((x - PLOT_INSET.left) / plotWidth, labels.length, scale),
   );
   const summaries = series.map((item) => summarizeSeries(item, pointLabels, format));
-  const isAllZero = series.every(({ values }) => values.every((value) => isZero(value ?? '0')));
 
   const canvasProps: CanvasProps = {
     width,
@@ -87,8 +84,6 @@ export function ChartFrame({
     },
     legend: false,
     showHorizontalGridLines: true,
-    // The default domain for zeros is -1 to 1, which suggests negative amounts.
-    yDomain: isAllZero ? [0, 4] : undefined,
     formatXLabel: (_value, index) => labels[index] ?? '',
     formatYLabel: (value) => formatAxisValue(value, format.locale).padEnd(Y_LABEL_LENGTH, '\u00a0'),
   };

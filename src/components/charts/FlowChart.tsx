@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import type { ChartSeries } from './chartData';
+import { getYDomain, type ChartSeries } from './chartData';
 import { ChartFrame, type ChartProps } from './ChartFrame';
 
 /** The distance of each bar from the zero line. */
@@ -23,6 +23,7 @@ export function FlowChart({ inflow, outflow, ...chartProps }: FlowChartProps) {
     inflow: Number(inflow.values[index] ?? 0),
     outflow: -Number(outflow.values[index] ?? 0),
   }));
+  const barEnds = rows.flatMap((row) => [row.inflow, row.outflow, row.inflow + row.outflow]);
 
   return (
     <ChartFrame
@@ -39,6 +40,7 @@ export function FlowChart({ inflow, outflow, ...chartProps }: FlowChartProps) {
             { yKey: 'inflow', color: colors[inflow.tone] },
             { yKey: 'outflow', color: colors[outflow.tone] },
           ]}
+          yDomain={getYDomain(barEnds)}
           yTickCount={4}
           renderBar={({ bar }) => (
             <Rect

@@ -3,7 +3,7 @@ import { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import type { ChartSeries } from './chartData';
+import { getYDomain, type ChartSeries } from './chartData';
 import { ChartFrame, type ChartProps } from './ChartFrame';
 
 const LINE_STYLES = {
@@ -52,6 +52,7 @@ export function TrendChart(props: ChartProps & { series: readonly TrendSeries[] 
           data={rows}
           xKey="x"
           series={lines}
+          yDomain={getYDomain(series.flatMap(({ values }) => values.map(Number)))}
           labelStrategy="skip"
           labelMinGap={14}
           selectedIndex={selectedIndex}

@@ -13,6 +13,9 @@ export interface ChartSeries extends LegendItem {
   values: readonly (Decimal | null)[];
 }
 
+/** Gives an all-zero chart integer ticks. */
+const ALL_ZERO_MAX = 3;
+
 const COMPACT_UNITS = [
   { divisor: 1e12, suffix: 'T' },
   { divisor: 1e9, suffix: 'B' },
@@ -26,6 +29,16 @@ export function formatAxisValue(value: number, locale: string): string {
   return unit
     ? formatQuantity(value / unit.divisor, locale) + unit.suffix
     : formatQuantity(value, locale);
+}
+
+/**
+ * Returns a y domain that includes 0 and ends above it. Otherwise the library centers an all-zero
+ * series between -1 and 1, and fills a negative area from the bottom edge instead of the axis.
+ */
+export function getYDomain(values: readonly number[]) {
+  const min = Math.min(0, ...values);
+  const max = Math.max(0, ...values) || -min / 10 || ALL_ZERO_MAX;
+  return { min, max, nice: true };
 }
 
 /** Returns the sentence that a screen reader gets in place of the plotted `series`. */
