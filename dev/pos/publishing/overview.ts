@@ -12,7 +12,7 @@ export function createOverview(books: Books) {
     recentSales: books.today.sales
       .slice(-RECENT_SALE_COUNT)
       .reverse()
-      .map((sale) => serializeSale(books, sale)),
+      .map((sale) => ({ ...serializeSale(books, sale), customerName: sale.customer?.name })),
     products: books.products.slice(0, PRODUCT_COUNT).map((item) => serializeProduct(books, item)),
     customers: books.customers.map(serializeBalance),
   };
