@@ -25,6 +25,8 @@ const Y_LABEL_LENGTH = 5;
 const PLOT_INSET = { left: 46, right: 15 };
 /** The canvas extends into the card's padding, so that its content aligns with the title. */
 const CANVAS_OUTSET = { left: 8, right: 14, bottom: 12 };
+/** The height that a chart takes in its card. */
+export const CHART_LAYOUT_HEIGHT = CHART_HEIGHT - CANVAS_OUTSET.bottom;
 
 /** The props that the library's line and bar charts share. */
 interface CanvasProps {
