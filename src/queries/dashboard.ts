@@ -1,0 +1,21 @@
+import { deriveFromCollection, findRecord, readCollection } from '@/cache/reading';
+import { SNAPSHOT_ID } from '@contract/collections';
+import { isPositive } from '@contract/decimal';
+import type { DashboardSnapshot } from '@contract/documents';
+
+import type { CacheQuery } from './cacheQuery';
+
+/** Resolves with null when the desktop has published no snapshot. */
+export const snapshotQuery: CacheQuery<undefined, DashboardSnapshot | null> = {
+  collections: ['snapshot'],
+  load: (cache) => findRecord(cache, 'snapshot', SNAPSHOT_ID),
+};
+
+/** Counts the customers whose balance is positive. */
+export const debtorCountQuery: CacheQuery<undefined, number> = {
+  collections: ['parties'],
+  load: deriveFromCollection('parties', async (cache) => {
+    const parties = await readCollection(cache, 'parties');
+    return parties.filter(({ kind, balance }) => kind === 'customer' && isPositive(balance)).length;
+  }),
+};
