@@ -1,0 +1,21 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { LOOPBACK_HOST } from './addresses';
+
+const POLL_INTERVAL_MS = 2000;
+
+export function isPortOpen(port: number): Promise<boolean> {
+  const socket = connect(port, LOOPBACK_HOST);
+  return once(socket, 'connect')
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
+}
+
+export async function waitUntilPortCloses(port: number, signal: AbortSignal): Promise<void> {
+  while (await isPortOpen(port)) await sleep(POLL_INTERVAL_MS, null, { signal });
+}
