@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSyncAction } from '@/stores/branchHooks';
@@ -8,11 +8,21 @@ import { GUTTER, SPACING } from '@/theme/layout';
 
 import { usePullToSync } from './usePullToSync';
 
+interface SyncedListProps<Item> extends FlashListProps<Item> {
+  /** Identifies the filter of `data`. The list scrolls to the top when it changes. */
+  filterKey?: string;
+}
+
 /** A virtualized list with the gutter and pull-to-refresh. Pressing its tab scrolls to the top. */
-export function SyncedList<Item>(listProps: FlashListProps<Item>) {
+export function SyncedList<Item>({ filterKey, ...listProps }: SyncedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const refreshControl = usePullToSync(useSyncAction());
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey]);
+
   return (
     <FlashList
       ref={listRef}
