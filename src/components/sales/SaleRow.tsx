@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '@/domain/dateFormat';
+import { formatCount } from '@/domain/numberFormat';
+import { getCustomerLabel, type SaleSummary } from '@/domain/saleSummary';
+import { useBranch } from '@/stores/branchHooks';
+
+import { Amount } from '../Amount';
+import { useMoneyFormat } from '../FormatProvider';
+import { ListRow } from '../ListRow';
+import { getSaleHref } from '../navigation/recordLinks';
+import { PaymentStatusChip } from './PaymentStatusChip';
+
+export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerName?: string }) {
+  const { timeZone } = useBranch().profile;
+  const { locale } = useMoneyFormat();
+  const details = [
+    formatTime(sale.createdAt, timeZone),
+    getCustomerLabel(sale.customerId, customerName),
+    formatCount(sale.lineCount, 'item', locale),
+  ];
+  return (
+    <ListRow
+      title={sale.number}
+      subtitle={details.join(' · ')}
+      onPress={() => router.navigate(getSaleHref(sale.id, sale.businessDate))}
+      trailing={
+        <>
+          <PaymentStatusChip status={sale.paymentStatus} />
+          <View style={styles.total}>
+            <Amount
+              value={sale.total}
+              tone={sale.paymentStatus === 'refunded' ? 'textMuted' : 'text'}
+            />
+          </View>
+        </>
+      }
+    />
+  );
+}
+
+// The minimum width aligns the chips of most rows.
+const styles = StyleSheet.create({ total: { minWidth: 68, alignItems: 'flex-end' } });

@@ -1,0 +1,74 @@
+import moment from 'moment-timezone';
+import Papa from 'papaparse';
+
+import type { BranchProfile } from '@contract/branch';
+import type { Sale } from '@contract/documents';
+import type { Instant } from '@contract/fields';
+
+import { getBalanceDue } from './salePayment';
+import type { CustomerIndex } from './saleSearch';
+import { getCustomerLabel, STATUS_LABELS } from './saleSummary';
+import { getNetTotal } from './saleTotals';
+
+interface CsvContext extends Pick<BranchProfile, 'currency' | 'timeZone'> {
+  customers: CustomerIndex;
+}
+
+const NEWLINE = '\r\n';
+const MINUTE_MS = 60_000;
+
+/** A spreadsheet shows such an integer exactly as it is written. */
+const SHORT_INTEGER = /^[1-9]\d{0,10}$/;
+/** Text that a spreadsheet converts to a formula, a number or date, a named month, or a boolean. */
+const CONVERTED_PATTERNS = [
+  /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/,
+  /^[\s($€£¥.,]*\d[\d\s.,:/%)e+-]*([ap]m)?$/i,
+  /^(\d+[\s/-])?(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)[\d\s/-]*$/i,
+  /^(true|false)$/i,
+];
+
+/** Papa's `escapeFormulae` applies to every column, so it would turn negative amounts into text. */
+function escapeText(text: string): string {
+  const isConverted = CONVERTED_PATTERNS.some((pattern) => pattern.test(text));
+  return isConverted && !SHORT_INTEGER.test(text) ? `'${text}` : text;
+}
+
+/** Applies the zone's offset directly, because a moment for each sale is too slow on a phone. */
+function formatLocalTime(time: Instant, timeZone: string): string {
+  const timeMs = Date.parse(time);
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`timeZone "${timeZone}" is unknown`);
+  const localTime = new Date(timeMs - zone.utcOffset(timeMs) * MINUTE_MS);
+  return localTime.toISOString().slice(0, 19).replace('T', ' ');
+}
+
+const COLUMNS: Record<string, (sale: Sale, context: CsvContext) => string> = {
+  'Business day': (sale) => sale.businessDate,
+  'Local time': (sale, { timeZone }) => formatLocalTime(sale.createdAt, timeZone),
+  Number: (sale) => escapeText(sale.number),
+  Customer: ({ customerId }, { customers }) =>
+    escapeText(getCustomerLabel(customerId, customers.get(customerId)?.name)),
+  Status: (sale) => STATUS_LABELS[sale.paymentStatus],
+  Currency: (_sale, { currency }) => currency,
+  Subtotal: (sale) => sale.subtotal,
+  Discount: (sale) => sale.discount,
+  Tax: (sale) => sale.tax,
+  Total: (sale) => sale.total,
+  Paid: (sale) => sale.paid,
+  'Balance due': getBalanceDue,
+  'Total after refunds': getNetTotal,
+};
+
+function formatRows(rows: string[][]): string {
+  return Papa.unparse(rows, { newline: NEWLINE }) + NEWLINE;
+}
+
+/** Starts with the byte order mark, without which Excel does not read the file as UTF-8. */
+export function formatCsvHeader(): string {
+  return Papa.BYTE_ORDER_MARK + formatRows([Object.keys(COLUMNS)]);
+}
+
+export function formatCsvRows(sales: readonly Sale[], context: CsvContext): string {
+  const cellGetters = Object.values(COLUMNS);
+  return formatRows(sales.map((sale) => cellGetters.map((getCell) => getCell(sale, context))));
+}
