@@ -1,0 +1,33 @@
+import { findRecord } from '@/cache/reading';
+import { getReportTimeline, type ReportTimeline } from '@/domain/reportTimeline';
+import type { BusinessCalendar } from '@contract/businessDate';
+import { SNAPSHOT_ID } from '@contract/collections';
+import { compareDecimals } from '@contract/decimal';
+import type { ReportSummary } from '@contract/documents';
+import type { ReportPeriod } from '@contract/records';
+
+import type { CacheQuery } from './cacheQuery';
+
+export type Report = ReportSummary & { timeline: ReportTimeline };
+
+/** `report` is null when the desktop has not published `period`. */
+export const reportQuery: CacheQuery<
+  BusinessCalendar & { period: ReportPeriod },
+  { period: ReportPeriod; report: Report | null }
+> = {
+  collections: ['reports', 'snapshot'],
+  async load(cache, { period, ...calendar }) {
+    const [summary, snapshot] = await Promise.all([
+      findRecord(cache, 'reports', period),
+      findRecord(cache, 'snapshot', SNAPSHOT_ID),
+    ]);
+    const report = summary && {
+      ...summary,
+      topProducts: [...summary.topProducts].sort((left, right) =>
+        compareDecimals(right.qty, left.qty),
+      ),
+      timeline: getReportTimeline(summary, calendar, snapshot?.date),
+    };
+    return { period, report };
+  },
+};

@@ -1,0 +1,184 @@
+import { screen } from '@testing-library/react-native';
+
+import { LIGHT_COLORS } from '@/theme/colors';
+
+import { buildParty, buildReport, buildSale, buildSnapshot } from '../fakes/recordBuilders';
+import {
+  pressButton,
+  pressTab,
+  pullToRefresh,
+  renderApp,
+  renderSyncedApp,
+} from '../support/renderApp';
+import { blockRequests, createSyncedPhone, failRequests, getBranch } from '../support/testPhone';
+
+const MANUAL = { settings: { syncMode: 'manual' } };
+
+const buildSaleAt = (createdAt, total) => buildSale({ id: createdAt, createdAt, total });
+
+const snapshot = buildSnapshot({ date: '2027-03-08', generatedAt: '2027-03-08 11:00' });
+const todaySale = buildSaleAt('2027-03-08 10:00', '100');
+const RECORDS = {
+  snapshot,
+  sales: [
+    todaySale,
+    buildSaleAt('2027-03-01 09:30', '100'),
+    buildSaleAt('2027-03-01 13:00', '800'),
+  ],
+  parties: [
+    buildParty({ id: 'debtor', balance: '420' }),
+    buildParty({ id: 'settled' }),
+    buildParty({ id: 'supplier', kind: 'supplier', balance: '75' }),
+  ],
+};
+
+const findCard = (name) => screen.findByRole('button', { name });
+
+beforeAll(() => {
+  const offsetMs = Date.parse('2027-03-08T15:00-05:00') - Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
+});
+
+describe('figures', () => {
+  it('shows all seven with their captions', async () => {
+    await renderSyncedApp('/', RECORDS);
+
+    for (const name of [
+      /Sales today · Mon 8 Mar.*\$1,080\.00/,
+      /Sales count.*12.*\$90\.00\s+average/,
+      /Revenue.*\$1,000\.00.*Today/,
+      /Profit.*\$300\.00.*30\.0% margin/,
+      /Expenses.*\$150\.00.*Today/,
+      /Customer dues.*\$420\.00.*1 customer$/,
+      /Purchase orders.*2.*Pending/,
+    ]) {
+      expect(await findCard(name)).toBeOnTheScreen();
+    }
+  });
+
+  it('shows a loss in red', async () => {
+    await renderSyncedApp('/', { snapshot: { ...snapshot, profit: '-12.5' } });
+
+    expect(await screen.findByText('−$12.50')).toHaveStyle({ color: LIGHT_COLORS.negative });
+  });
+
+  it('labels a snapshot of an earlier day with its date, never "Today"', async () => {
+    await renderSyncedApp('/', {
+      snapshot: buildSnapshot({ date: '2027-03-07', generatedAt: '2027-03-07 18:00' }),
+      sales: [buildSaleAt('2027-03-07 10:00', '100'), buildSaleAt('2027-02-28 10:00', '80')],
+    });
+
+    expect(await screen.findByText('against Sun 28 Feb by 18:00')).toBeOnTheScreen();
+    expect(screen.getByText(/These figures are from Sun 7 Mar/)).toBeOnTheScreen();
+    expect(screen.queryByText(/today/i)).toBeNull();
+  });
+
+  it('replaces the state without a snapshot after a pull', async () => {
+    const { pos } = await renderSyncedApp('/', {}, MANUAL);
+    await screen.findByText('No daily figures yet');
+    pos.publish({ snapshot });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('$1,080.00')).toBeOnTheScreen();
+  });
+
+  it('explains how refunds count', async () => {
+    await renderSyncedApp('/', RECORDS);
+
+    await pressButton('About these figures');
+
+    expect(screen.getByText(/a sale marked as refunded counts as zero/)).toBeOnTheScreen();
+  });
+});
+
+describe('destinations', () => {
+  it.each([
+    [/Sales today/, 'Sales'],
+    [/Sales count/, 'Sales'],
+    [/Profit/, 'Today'],
+    [/Expenses/, 'Accounts'],
+    [/Customer dues/, 'Customers'],
+    [/Purchase orders/, 'Suppliers'],
+  ])('leads from %s to %s', async (cardName, tabName) => {
+    await renderSyncedApp('/', RECORDS);
+
+    await pressButton(cardName);
+
+    expect(await screen.findByRole('tab', { name: tabName })).toBeSelected();
+  });
+
+  it("opens today's report again after the period was changed", async () => {
+    await renderSyncedApp('/', { ...RECORDS, reports: [buildReport()] });
+    await pressButton(/Revenue/);
+    await pressTab('30 days');
+    await pressTab('Dashboard');
+
+    await pressButton(/Revenue/);
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+});
+
+describe('pace', () => {
+  it("compares up to the time of the data, not the phone's time", async () => {
+    await renderSyncedApp('/', RECORDS);
+
+    expect(await screen.findByText('against last Monday by 11:00')).toBeOnTheScreen();
+    expect(screen.getByText('0.0%')).toBeOnTheScreen();
+  });
+
+  it('charts the day so far and the whole baseline day', async () => {
+    await renderSyncedApp('/', RECORDS);
+
+    const name = /Today: latest \$100\.00 \(By 11:00\).*Last Mon: latest \$900\.00 \(By 13:00\)/;
+    expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  it('shows no comparison without sales a week earlier', async () => {
+    await renderSyncedApp('/', { snapshot, sales: [todaySale] });
+
+    await screen.findByRole('img', { name: /Sales through the day/ });
+    expect(screen.getByText('As of 11:00')).toBeOnTheScreen();
+    expect(screen.queryByText(/against|Last Mon/)).toBeNull();
+  });
+
+  it('explains the missing chart when there are no sales', async () => {
+    await renderSyncedApp('/', { snapshot });
+
+    expect(await screen.findByText(/the day's first sale/)).toBeOnTheScreen();
+  });
+
+  it('shows the figures but no comparison while the sales are incomplete', async () => {
+    const { server, pos, services, runtime } = await createSyncedPhone(RECORDS);
+    await getBranch(runtime, pos).cache.deleteAll();
+    blockRequests(
+      server,
+      ({ method, collection }) => method === 'getPage' && collection !== 'snapshot',
+    );
+
+    await renderApp(services);
+
+    expect(await screen.findByText(/when the sales have loaded/)).toBeOnTheScreen();
+    expect(screen.getByText('$1,080.00')).toBeOnTheScreen();
+    expect(screen.queryByText(/against/)).toBeNull();
+  });
+
+  it("shows no comparison when a failed sync brought a new day's snapshot without its sales", async () => {
+    const { server, pos } = await renderSyncedApp(
+      '/',
+      { sales: [buildSaleAt('2027-03-02 09:00', '50')] },
+      MANUAL,
+    );
+    pos.publish({
+      snapshot: buildSnapshot({ date: '2027-03-09', generatedAt: '2027-03-09 11:00' }),
+      sales: [buildSaleAt('2027-03-09 10:00', '100')],
+    });
+    failRequests(server, ({ collection }) => collection === 'sales');
+
+    await pullToRefresh();
+
+    expect(await screen.findByText(/when the sales have loaded/)).toBeOnTheScreen();
+    expect(screen.queryByText(/against/)).toBeNull();
+  });
+});
