@@ -17,5 +17,5 @@ export const fileStore: FileStore = {
   listFiles: async (directory) => (await listKeys(directory)).map(([, fileName]) => fileName),
   deleteDirectory: async (directory) => delMany(await listKeys(directory), database),
   getDirectorySize: async (directory) =>
-    new Blob(await getMany(await listKeys(directory), database)).size,
+    new Blob(await getMany<string>(await listKeys(directory), database)).size,
 };

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import type { AlertNotification, AlertTarget, PushService } from '@/services/push';
 
 import { createListeners } from '../../../test/fakes/listeners';
-import { systemSettings } from './systemSettings';
+import { createPermissionMethods, systemSettings } from './systemSettings';
 
 const BANNER_DURATION_MS = 15_000;
 
@@ -25,21 +25,13 @@ export function openBanner(notification: AlertNotification): void {
   taps.emitValue(notification.target);
 }
 
-const getPermission = async () => systemSettings.getState().notificationPermission;
-
 export const pushService: PushService = {
-  getPermission,
-  async requestPermission() {
-    if ((await getPermission()) === 'undetermined') {
-      systemSettings.setState({ notificationPermission: 'granted' });
-    }
-    return getPermission();
-  },
+  ...createPermissionMethods('notificationPermission', 'undetermined'),
   getToken: async () => null,
   onMessage: () => () => {},
   onOpen: taps.addListener,
   async displayNotification(notification) {
-    if ((await getPermission()) !== 'granted') return;
+    if (systemSettings.getState().notificationPermission !== 'granted') return;
     removeBanners(
       ({ id, branchId }) => id === notification.id && branchId === notification.branchId,
     );

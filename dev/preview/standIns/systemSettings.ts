@@ -20,3 +20,20 @@ const DEFAULT_SETTINGS: SystemSettings = {
 export const systemSettings = createStore(
   persist(() => DEFAULT_SETTINGS, { name: 'preview.system' }),
 );
+
+export type PermissionName = 'cameraPermission' | 'notificationPermission';
+
+/** Creates a service's permission methods. A request grants a permission that is `unaskedValue`. */
+export function createPermissionMethods<Name extends PermissionName>(
+  name: Name,
+  unaskedValue: SystemSettings[Name],
+) {
+  const readPermission = () => systemSettings.getState()[name];
+  return {
+    getPermission: async () => readPermission(),
+    async requestPermission() {
+      if (readPermission() === unaskedValue) systemSettings.setState({ [name]: 'granted' });
+      return readPermission();
+    },
+  };
+}

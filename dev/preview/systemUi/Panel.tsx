@@ -3,15 +3,19 @@ import { useStore } from 'zustand';
 
 import { SIMULATOR_URL } from '../../runner/addresses';
 import { backgroundJob } from '../standIns/background';
-import { systemSettings, type SystemSettings } from '../standIns/systemSettings';
+import {
+  systemSettings,
+  type PermissionName,
+  type SystemSettings,
+} from '../standIns/systemSettings';
 
-interface PermissionFieldProps<Name extends 'cameraPermission' | 'notificationPermission'> {
+interface PermissionFieldProps<Name extends PermissionName> {
   name: Name;
   label: string;
   options: Record<SystemSettings[Name], string>;
 }
 
-function PermissionField<Name extends 'cameraPermission' | 'notificationPermission'>({
+function PermissionField<Name extends PermissionName>({
   name,
   label,
   options,
