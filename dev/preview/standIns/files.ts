@@ -16,6 +16,8 @@ export const fileStore: FileStore = {
   deleteFile: (directory, fileName) => del([directory, fileName], database),
   listFiles: async (directory) => (await listKeys(directory)).map(([, fileName]) => fileName),
   deleteDirectory: async (directory) => delMany(await listKeys(directory), database),
-  getDirectorySize: async (directory) =>
-    new Blob(await getMany<string>(await listKeys(directory), database)).size,
+  async getDirectorySize(directory) {
+    const texts = await getMany<string>(await listKeys(directory), database);
+    return new Blob(texts.filter((text) => text !== undefined)).size;
+  },
 };
