@@ -46,6 +46,11 @@ describe('a typical store', () => {
     expect(new Set(ages)).toEqual(new Set([0, 1, 2]));
   });
 
+  test('has no ledger entry with a zero or negative amount', () => {
+    const entries = collectRecords(requests, 'ledger');
+    expect(entries.filter(({ debit, credit }) => debit <= 0 && credit <= 0)).toEqual([]);
+  });
+
   test('has mostly settled parties and some in credit', () => {
     expect(parties.filter((party) => party.balance === '0').length).toBeGreaterThan(200);
     expect(parties.some((party) => party.balance < 0)).toBe(true);

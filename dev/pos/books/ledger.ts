@@ -47,8 +47,9 @@ export function deleteSaleEntries(books: Books, customer: Party, sale: Sale): vo
   markChanged(books, customer);
 }
 
-/** Updates `paid` on the sales of `party`. Payments clear the oldest sales first. */
+/** Applies the payments of `party` to its oldest sales first, and cancels a payment no longer due. */
 export function allocatePayments(books: Books, party: Party): void {
+  if (!isPositive(party.balance)) party.paymentTime = null;
   let remainingDue = isPositive(party.balance) ? party.balance : '0';
   for (const sale of [...party.sales].reverse()) {
     const creditAmount = subtractDecimals(sale.total, sale.paidAtCheckout);
@@ -71,5 +72,4 @@ export function postPayment(books: Books, party: Party, amount: Decimal, memo: s
 
 export function settleBalance(books: Books, party: Party): void {
   postPayment(books, party, party.balance, books.branch.vocabulary.memos.payment);
-  party.paymentTime = null;
 }

@@ -83,5 +83,4 @@ export function reverseSale(books: Books, sale: Sale): void {
   customer.sales = customer.sales.filter((other) => other !== sale);
   deleteSaleEntries(books, customer, sale);
   allocatePayments(books, customer);
-  if (!isPositive(customer.balance)) customer.paymentTime = null;
 }
