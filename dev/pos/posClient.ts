@@ -28,7 +28,7 @@ interface PosClientOptions {
 }
 
 /** A response that a retry would not change. */
-export class PosApiError extends Error {
+class PosApiError extends Error {
   constructor(
     readonly status: number,
     responseText: string,

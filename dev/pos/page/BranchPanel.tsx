@@ -24,15 +24,9 @@ export function BranchPanel({ branch }: { branch: BranchProfile }) {
         {view ? (
           <div className="column">
             <DaySummary {...view} />
-            <Card title="New sale">
-              <SaleForm customers={view.customers} />
-            </Card>
-            <Card title="Stock">
-              <StockForm products={view.products} />
-            </Card>
-            <Card title="Dues">
-              <DuesForm customers={view.customers} />
-            </Card>
+            <SaleForm customers={view.customers} />
+            <StockForm products={view.products} />
+            <DuesForm customers={view.customers} />
             <Card title="Latest sales">
               <SaleList recentSales={view.recentSales} />
             </Card>

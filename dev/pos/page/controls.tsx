@@ -3,7 +3,12 @@ import { useId, type ReactNode } from 'react';
 import type { Action } from '../server/actions';
 import { useBranch } from './branchContext';
 
-export function Card({ title, children }: { title: string; children: ReactNode }) {
+interface CardProps {
+  title: string;
+  children: ReactNode;
+}
+
+export function Card({ title, children }: CardProps) {
   return (
     <section className="card column" aria-label={title}>
       <h2>{title}</h2>
@@ -68,11 +73,13 @@ export function SelectField({
 }
 
 /** Enter in a field presses the form's first button. */
-export function Form({ children }: { children: ReactNode }) {
+export function FormCard({ title, children }: CardProps) {
   return (
-    <form className="fields" onSubmit={(event) => event.preventDefault()}>
-      {children}
-    </form>
+    <Card title={title}>
+      <form className="fields" onSubmit={(event) => event.preventDefault()}>
+        {children}
+      </form>
+    </Card>
   );
 }
 

@@ -5,7 +5,7 @@ import { isPositive, isZero } from '@contract/decimal';
 
 import type { BranchView } from '../server/apiRouter';
 import { useBranch } from './branchContext';
-import { AmountField, Button, Form, SelectField } from './controls';
+import { AmountField, Button, FormCard, SelectField } from './controls';
 
 const PAYMENT_OPTIONS = [
   { id: 'paid', name: 'Paid' },
@@ -21,7 +21,7 @@ export function SaleForm({ customers }: Pick<BranchView, 'customers'>) {
   const paid = { paid: total, partial: partialAmount, unpaid: '0' }[payment];
   const defaultCustomer = { id: '', name: payment === 'paid' ? 'Walk-in' : 'Any account' };
   return (
-    <Form>
+    <FormCard title="New sale">
       <AmountField label="Sale amount" value={total} onChange={setTotal} />
       <SelectField
         label="Payment"
@@ -44,7 +44,7 @@ export function SaleForm({ customers }: Pick<BranchView, 'customers'>) {
       >
         Record sale
       </Button>
-    </Form>
+    </FormCard>
   );
 }
 
@@ -57,11 +57,11 @@ export function StockForm({ products }: Pick<BranchView, 'products'>) {
     name: `${product.name} · ${product.stock} ${product.unit}${isLowStock(product) ? ' · Low' : ''}`,
   }));
   return (
-    <Form>
+    <FormCard title="Stock">
       <SelectField label="Product" options={options} value={productId} onChange={setProductId} />
       <Button action={{ type: 'sellToLowStock', productId }}>Sell to low stock</Button>
       <Button action={{ type: 'restockProduct', productId }}>Restock</Button>
-    </Form>
+    </FormCard>
   );
 }
 
@@ -76,11 +76,11 @@ export function DuesForm({ customers }: Pick<BranchView, 'customers'>) {
     name: isPositive(balance) ? `${name} · owes ${formatAmount(balance)}` : name,
   }));
   return (
-    <Form>
+    <FormCard title="Dues">
       <SelectField label="Customer" options={options} value={customerId} onChange={setCustomerId} />
       <AmountField label="Due amount" value={amount} onChange={setAmount} />
       <Button action={{ type: 'openDue', amount, customerId }}>Open due</Button>
       <Button action={{ type: 'settleDue', customerId }}>Settle in full</Button>
-    </Form>
+    </FormCard>
   );
 }

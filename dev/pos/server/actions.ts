@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Shop } from '../createShop';
 import type { Terminal } from './terminal';
 
 const optionalText = z.string().optional();
@@ -22,30 +23,26 @@ export const actionSchema = z.discriminatedUnion('type', [
 
 export type Action = z.infer<typeof actionSchema>;
 
+const CONFIRMATIONS = {
+  recordSale: 'Sale recorded.',
+  openDue: 'Due opened.',
+  settleDue: 'Due settled.',
+  sellToLowStock: 'Sold down to the reorder level.',
+  restockProduct: 'Product restocked.',
+  deleteSale: 'Sale deleted.',
+};
+
+function changeBooks(shop: Shop, action: Extract<Action, { type: keyof Shop }> & { now: number }) {
+  if (action.type === 'recordSale') return shop.recordSale(action);
+  if (action.type === 'openDue') return shop.openDue(action);
+  return action.type === 'deleteSale' ? shop.deleteSale(action) : shop[action.type](action);
+}
+
 /** Performs `action`, and returns the page's confirmation once the server has accepted it. */
 export async function performAction(terminal: Terminal, action: Action): Promise<string> {
-  const { client, runOperation, shop } = terminal;
   switch (action.type) {
-    case 'recordSale':
-      await runOperation((now) => shop.recordSale({ ...action, now }));
-      return 'Sale recorded.';
-    case 'openDue':
-      await runOperation((now) => shop.openDue({ ...action, now }));
-      return 'Due opened.';
-    case 'settleDue':
-      await runOperation((now) => shop.settleDue({ ...action, now }));
-      return 'Due settled.';
-    case 'sellToLowStock':
-      await runOperation((now) => shop.sellToLowStock({ ...action, now }));
-      return 'Sold down to the reorder level.';
-    case 'restockProduct':
-      await runOperation((now) => shop.restockProduct({ ...action, now }));
-      return 'Product restocked.';
-    case 'deleteSale':
-      await runOperation((now) => shop.deleteSale({ ...action, now }));
-      return 'Sale deleted.';
     case 'revokeDevice':
-      await client.revokeDevice(action.deviceId);
+      await terminal.client.revokeDevice(action.deviceId);
       return 'Device revoked.';
     case 'setTrading':
       terminal.status.isTrading = action.isTrading;
@@ -53,5 +50,8 @@ export async function performAction(terminal: Terminal, action: Action): Promise
     case 'refreshCode':
       terminal.pairingDisplay.discardCode();
       return 'Pairing code refreshed.';
+    default:
+      await terminal.runOperation((now) => changeBooks(terminal.shop, { ...action, now }));
+      return CONFIRMATIONS[action.type];
   }
 }

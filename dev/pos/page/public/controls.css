@@ -20,6 +20,11 @@
     font: inherit;
   }
 
+  select {
+    /* The arrow ignores padding. */
+    border-right: 10px solid transparent;
+  }
+
   textarea {
     font:
       12px/16px ui-monospace,

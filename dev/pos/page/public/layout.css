@@ -83,7 +83,7 @@ li + li {
 }
 
 .fill {
-  flex: 1;
+  flex: auto;
 }
 
 .card {
