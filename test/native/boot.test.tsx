@@ -7,7 +7,7 @@ import { loadProductionEntry } from './productionEntry';
 
 // With an empty Jest cache, this file transforms every module of the app.
 jest.setTimeout(180_000);
-jest.mock('expo-background-task');
+jest.mock('expo-background-task', () => ({ unregisterTaskAsync: async () => {} }));
 jest.mock('expo-task-manager');
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),

@@ -7,21 +7,18 @@ jest.mock('expo-localization');
 jest.mock('expo-device', () => ({ deviceName: 'Device name', modelName: 'Model name' }));
 
 test.each([
-  ['en', 'US', '.', '1,123,000.5'],
-  ['en', 'IN', '.', '11,23,000.5'],
-  ['de', 'DE', ',', '1.123.000,5'],
-  ['en', 'DE', ',', '1.123.000,5'],
-  ['en', 'BR', ',', '1.123.000,5'],
-  ['de', 'DE', '.', '1,123,000.5'],
-  ['de', null, null, '1.123.000,5'],
-  [null, 'GLOBAL_ROM', '.', '1,123,000.5'],
-])(
-  'language %s, region %s and decimal separator %s format as %s',
-  (languageCode, regionCode, decimalSeparator, expected) => {
-    getLocales.mockReturnValue([{ languageCode, regionCode, decimalSeparator }]);
-    expect(new Intl.NumberFormat(createDeviceService().locale).format(1123000.5)).toBe(expected);
-  },
-);
+  [{ languageCode: 'en', regionCode: 'US', decimalSeparator: '.' }, '1,123,000.5'],
+  [{ languageCode: 'en', regionCode: 'IN', decimalSeparator: '.' }, '11,23,000.5'],
+  [{ languageCode: 'de', regionCode: 'DE', decimalSeparator: ',' }, '1.123.000,5'],
+  [{ languageCode: 'en', regionCode: 'DE', decimalSeparator: ',' }, '1.123.000,5'],
+  [{ languageCode: 'en', regionCode: 'BR', decimalSeparator: ',' }, '1.123.000,5'],
+  [{ languageCode: 'de', regionCode: 'DE', decimalSeparator: '.' }, '1,123,000.5'],
+  [{ languageCode: 'de', regionCode: null, decimalSeparator: null }, '1.123.000,5'],
+  [{ languageCode: null, regionCode: 'GLOBAL_ROM', decimalSeparator: '.' }, '1,123,000.5'],
+])('formats a number under the settings %j as %s', (settings, expected) => {
+  getLocales.mockReturnValue([settings]);
+  expect(new Intl.NumberFormat(createDeviceService().locale).format(1123000.5)).toBe(expected);
+});
 
 test('uses the most specific name that the platform provides', () => {
   getLocales.mockReturnValue([{}]);
