@@ -35,6 +35,12 @@ function defineDemoBranch(branch: DemoBranch) {
 export const getHarborStreet = defineDemoBranch(HARBOR_STREET);
 export const getNakano = defineDemoBranch(NAKANO);
 export const getWaterfront = defineDemoBranch(WATERFRONT);
+export const getMillRoad = defineDemoBranch({
+  ...HARBOR_STREET,
+  id: 'mill-road',
+  name: 'Mill Road',
+  size: NAKANO.size,
+});
 export const getExtremeBranch = defineBranch(EXTREME_PROFILE, () => [EXTREME_REQUEST]);
 export const getUnpublishedBranch = defineBranch(HARBOR_STREET, () => []);
 export const getEmptyBranch = defineBranch(HARBOR_STREET, () => [
