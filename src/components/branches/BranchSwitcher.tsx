@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBranch } from '@/stores/branchHooks';
@@ -8,19 +8,24 @@ import { Icon } from '../Icon';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
+import { BranchSheet } from './BranchSheet';
 
 export function BranchSwitcher() {
   const { profile } = useBranch();
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <Touchable accessibilityHint="Switches branch" onPress={() => router.navigate('/branches')}>
-      <View style={styles.nameRow}>
-        <Typography variant="heading" numberOfLines={1} style={styles.name}>
-          {profile.name}
-        </Typography>
-        <Icon name="chevron-down" size={16} />
-      </View>
-      <SyncStatusLine />
-    </Touchable>
+    <>
+      <Touchable accessibilityHint="Switches branch" onPress={() => setIsOpen(true)}>
+        <View style={styles.nameRow}>
+          <Typography variant="heading" numberOfLines={1} style={styles.name}>
+            {profile.name}
+          </Typography>
+          <Icon name="chevron-down" size={16} />
+        </View>
+        <SyncStatusLine />
+      </Touchable>
+      <BranchSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
   );
 }
 

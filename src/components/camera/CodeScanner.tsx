@@ -9,15 +9,18 @@ import { RADIUS } from '@/theme/layout';
 
 import { EmptyState } from '../EmptyState';
 import { Typography } from '../Typography';
+import { BusyOverlay } from './BusyOverlay';
 import { FramedViewfinder } from './FramedViewfinder';
 import { useCameraPermission } from './useCameraPermission';
 
 interface CodeScannerProps extends Pick<ViewfinderProps, 'codeKind' | 'onScan'> {
   hint: string;
+  /** Shown over the picture while a code is processed. `onScan` is still called. */
+  busyLabel?: string;
 }
 
 /** The camera with its permission and error states, as direct children of a scrolling body. */
-export function CodeScanner({ hint, ...viewfinderProps }: CodeScannerProps) {
+export function CodeScanner({ hint, busyLabel, ...viewfinderProps }: CodeScannerProps) {
   const styles = useStyles();
   const { device } = useServices();
   const permission = useCameraPermission();
@@ -51,6 +54,7 @@ export function CodeScanner({ hint, ...viewfinderProps }: CodeScannerProps) {
         {permission === 'granted' && isFocused && (
           <FramedViewfinder {...viewfinderProps} onError={() => setHasFailed(true)} />
         )}
+        {busyLabel && <BusyOverlay label={busyLabel} />}
       </View>
     </>
   );
