@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import express, { type Router } from 'express';
+import express, { Router } from 'express';
 
 import { LOOPBACK_HOST } from './addresses';
 import { spawnExpo } from './expoCli';
@@ -20,13 +20,13 @@ async function exportWeb(expoRoot: string, outputDirectory: string): Promise<voi
 }
 
 /** Exports `expoRoot` for the web and serves it on a free port, after the routes of `router`. */
-export async function serveWebExport(expoRoot: string, router?: Router) {
+export async function serveWebExport(expoRoot: string, router = Router()) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'tillsight-web-'));
   const deleteOutput = () => rm(outputDirectory, { recursive: true, force: true });
   try {
     await exportWeb(expoRoot, outputDirectory);
     const server = express()
-      .use(router ?? [], express.static(outputDirectory))
+      .use(router, express.static(outputDirectory))
       .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }))
       .listen(0, LOOPBACK_HOST);
     await once(server, 'listening');
