@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatRelativeDate, formatTime } from '@/domain/dateFormat';
+import { formatPercent } from '@/domain/numberFormat';
+import { formatWithUnit, getMarginPercent, getStockValue } from '@/domain/stock';
+import { useBranch, useBusinessToday } from '@/stores/branchHooks';
+import { SPACING } from '@/theme/layout';
+import { getBusinessDate } from '@contract/businessDate';
+import { isNegative } from '@contract/decimal';
+import type { Product } from '@contract/documents';
+
+import { Amount } from '../Amount';
+import { useMoneyFormat } from '../FormatProvider';
+import { KeyValueRow } from '../KeyValueRow';
+import { ListCard } from '../ListCard';
+import { StatCard } from '../StatCard';
+import { StatGrid } from '../StatGrid';
+import { Typography } from '../Typography';
+import { StockCard } from './StockCard';
+
+/** A longer name at title size would push the stock off the screen. */
+const MAX_TITLE_LENGTH = 40;
+
+export function ProductDetails({ product }: { product: Product }) {
+  const { locale } = useMoneyFormat();
+  const { profile } = useBranch();
+  const today = useBusinessToday();
+  const { name, sku, barcode, unit, isStockTracked, updatedAt } = product;
+  const updateDay = formatRelativeDate(getBusinessDate(updatedAt, profile), today);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Typography variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} isHeader>
+          {name}
+        </Typography>
+        <Typography variant="mono" tone="textMuted" selectable>
+          {[sku, barcode].filter(Boolean).join(' · ')}
+        </Typography>
+      </View>
+      {isStockTracked && <StockCard product={product} />}
+      <StatGrid>
+        <StatCard label="Price" icon="pricetag-outline" amount={product.price} isUnitPrice />
+        <StatCard label="Cost" icon="cart-outline" amount={product.cost} isUnitPrice />
+      </StatGrid>
+      <ListCard>
+        <KeyValueRow label="Sold in 7 days" value={formatWithUnit(product.sold7d, unit, locale)} />
+        {isStockTracked && (
+          <KeyValueRow
+            label="Reorder level"
+            value={formatWithUnit(product.reorderLevel, unit, locale)}
+          />
+        )}
+        <KeyValueRow label="Margin" value={<Margin product={product} />} />
+        {isStockTracked ? (
+          <KeyValueRow
+            label="Stock value at cost"
+            value={<Amount value={getStockValue(product)} />}
+          />
+        ) : (
+          <KeyValueRow label="Stock" value="Not tracked" />
+        )}
+      </ListCard>
+      <Typography variant="label" tone="textMuted" align="center">
+        Last change: {updateDay} at {formatTime(updatedAt, profile.timeZone)}
+      </Typography>
+    </>
+  );
+}
+
+function Margin({ product }: { product: Product }) {
+  const { locale } = useMoneyFormat();
+  const percent = getMarginPercent(product);
+  const tone = percent !== null && isNegative(percent) ? 'negative' : 'text';
+  return (
+    <Typography variant="row" weight="semibold" tone={tone} isTabular>
+      {percent === null ? '—' : formatPercent(percent, locale)}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.xs } });
