@@ -6,6 +6,7 @@ import { useActiveBranch } from '@/stores/branchHooks';
 import { useSettings } from '@/stores/hooks';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
+import { AppLock } from '../lock/AppLock';
 import { BranchScope } from './BranchScope';
 import { SystemBars } from './SystemBars';
 import { ToastHost } from './ToastHost';
@@ -18,10 +19,11 @@ export function AppFrame({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <ThemeProvider appearance={appearance}>
         <SystemBars />
-        <BranchScope branch={activeBranch}>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-        </BranchScope>
-        <ToastHost />
+        <AppLock announcements={<ToastHost />}>
+          <BranchScope branch={activeBranch}>
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          </BranchScope>
+        </AppLock>
       </ThemeProvider>
     </GestureHandlerRootView>
   );
