@@ -1,3 +1,4 @@
+import { deleteAlertLog } from '@/alerts/alertLogStorage';
 import type { BranchCache } from '@/cache/branchCache';
 import type { Services } from '@/services';
 import type { Backend } from '@/services/backend';
@@ -16,6 +17,7 @@ export async function deleteBranchData(
   await cache.deleteAll();
   await services.sharing.deleteSharedFiles(branchId);
   await services.push.cancelNotifications(branchId);
+  await deleteAlertLog(services.keyValueStore, branchId);
   const credentials = await tokens.retireToken(branchId);
   // Last, so that after a crash the branch is still listed and can be unpaired again.
   await deletePairing(services.keyValueStore, branchId);

@@ -20,6 +20,8 @@ const pairingSchema = z.object({
   largeSaleThreshold: thresholdSchema.catch('0'),
   /** The threshold that the server holds for this device, or null before `registerPush`. */
   registeredThreshold: thresholdSchema.nullable().catch(null),
+  /** The branch's `updatedAt` at the latest pairing. Older alerts cause no notification. */
+  pairedUpdatedAt: instantSchema,
   /** Alerts up to this `updatedAt` cause no further notification. */
   notifiedUpdatedAt: instantSchema,
 });
@@ -37,6 +39,7 @@ export function createPairing(branch: BranchDocument, previous: Pairing | undefi
     profile: branchProfileSchema.parse(branch),
     isRevoked: false,
     registeredThreshold: null,
+    pairedUpdatedAt: branch.updatedAt,
     notifiedUpdatedAt: branch.updatedAt,
   };
 }

@@ -1,3 +1,5 @@
+import type { AlertChecker } from './alertChecker';
+import { pruneAlertLog } from './alertEffects';
 import { getActiveBranch, type CoreStores } from './coreStores';
 import { runStoreEffect } from './storeEffect';
 import type { SyncStore } from './syncStore';
@@ -14,9 +16,19 @@ export function scheduleBackgroundJob({ branches, services }: CoreStores): () =>
   );
 }
 
-export async function runBackgroundJob(stores: CoreStores, sync: SyncStore): Promise<void> {
+/** Checks alerts first, because the system can end the job before a long sync has finished. */
+export async function runBackgroundJob(
+  stores: CoreStores,
+  sync: SyncStore,
+  alertChecker: AlertChecker,
+): Promise<void> {
+  await Promise.all(
+    stores.branches.getState().branches.map(({ id }) => alertChecker.checkServer(id)),
+  );
   const branch = getActiveBranch(stores);
   if (branch && stores.settings.getState().syncMode !== 'manual') {
     await sync.getState().syncBranch(branch.id);
+    await alertChecker.checkCache(branch.id);
+    await pruneAlertLog(stores, branch.id);
   }
 }

@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { loadAlertLog, saveAlertLog } from '@/alerts/alertLogStorage';
 import { openBranchCache, type BranchCache } from '@/cache/branchCache';
 import { createMemoryCache } from '@/cache/partitionStorage';
+import type { AlertLog } from '@/domain/alertLog';
 import { createBranchConnection, type BranchConnection } from '@/pairing/branchConnection';
 import { deleteBranchData } from '@/pairing/deleteBranchData';
 import { createDeviceTokens } from '@/pairing/deviceTokens';
@@ -13,6 +15,7 @@ import type { BranchProfile } from '@contract/branch';
 export interface PairedBranch {
   id: string;
   pairing: Pairing;
+  alertLog: AlertLog;
   cache: BranchCache;
   connection: BranchConnection;
 }
@@ -26,6 +29,8 @@ export interface BranchState {
   unpairBranch(branchId: string): Promise<void>;
   /** Applies `changes` at once and then saves them. Does nothing for an unpaired branch. */
   updatePairing(branchId: string, changes: Partial<Pairing>): Promise<void>;
+  /** Applies and saves the edit in the same way as `updatePairing`. */
+  updateAlertLog(branchId: string, editLog: (log: AlertLog) => AlertLog): Promise<void>;
   clearCaches(): Promise<void>;
   flushUnpairQueue(): Promise<void>;
 }
@@ -51,7 +56,8 @@ export function createBranchStore(services: Services) {
   async function openBranch(pairing: Pairing, customToken?: string): Promise<PairedBranch> {
     const { id } = pairing.profile;
     const cache = await openBranchCache(services, memory, id);
-    return { id, pairing, cache, connection: createConnection(id, customToken) };
+    const alertLog = await loadAlertLog(keyValueStore, id);
+    return { id, pairing, alertLog, cache, connection: createConnection(id, customToken) };
   }
 
   return createStore<BranchState>()((set, get) => {
@@ -113,6 +119,14 @@ export function createBranchStore(services: Services) {
         const pairing = { ...branch.pairing, ...changes };
         updateBranch(branchId, { pairing });
         await savePairing(keyValueStore, pairing);
+      },
+
+      async updateAlertLog(branchId, editLog) {
+        const branch = findBranch(get(), branchId);
+        if (!branch) return;
+        const alertLog = editLog(branch.alertLog);
+        updateBranch(branchId, { alertLog });
+        await saveAlertLog(keyValueStore, branchId, alertLog);
       },
 
       async clearCaches() {

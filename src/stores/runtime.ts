@@ -1,10 +1,13 @@
 import { memoizeSuccess } from '@/lib/memoizeSuccess';
 import type { Services } from '@/services';
 
+import { createAlertChecker } from './alertChecker';
+import { checkIncomingAlerts } from './alertEffects';
 import { runBackgroundJob, scheduleBackgroundJob } from './backgroundJob';
 import { listenToBranches } from './branchListeners';
 import { createCoreStores, type CoreStores } from './coreStores';
 import { runClock } from './deviceStore';
+import { registerPushWhenOnline } from './pushRegistration';
 import { runStoreEffect } from './storeEffect';
 import { syncIfLive, syncOnActivation, syncOnTimer } from './syncScheduler';
 import { createSyncStore } from './syncStore';
@@ -25,6 +28,7 @@ function flushUnpairQueueWhenOnline({ branches, device }: CoreStores): () => voi
 export function createRuntime(services: Services) {
   const stores = createCoreStores(services);
   const sync = createSyncStore(stores);
+  const alertChecker = createAlertChecker(stores);
   const setOnline = (isOnline: boolean) => stores.device.setState({ isOnline });
 
   const loadState = memoizeSuccess(async () => {
@@ -41,7 +45,12 @@ export function createRuntime(services: Services) {
       runClock(stores.device),
       syncOnActivation(stores, sync),
       syncOnTimer(stores, sync),
-      listenToBranches(stores, (branchId) => syncIfLive(stores, sync, branchId)),
+      listenToBranches(stores, (branchId, document) => {
+        void alertChecker.checkDocument(branchId, document);
+        syncIfLive(stores, sync, branchId);
+      }),
+      checkIncomingAlerts(stores, alertChecker),
+      registerPushWhenOnline(stores),
       flushUnpairQueueWhenOnline(stores),
       scheduleBackgroundJob(stores),
     ];
@@ -51,7 +60,7 @@ export function createRuntime(services: Services) {
   services.network.onChange(setOnline);
   services.background.defineJob(async () => {
     await loadState();
-    await runBackgroundJob(stores, sync);
+    await runBackgroundJob(stores, sync, alertChecker);
   });
 
   return { ...stores, sync, loadState, startEffects };

@@ -3,7 +3,10 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useBranches } from '@/stores/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { useNotificationTaps } from '../alerts/alertNavigation';
+
 export function RootStack() {
+  useNotificationTaps();
   const hasBranch = useBranches((state) => state.branches.length > 0);
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -19,13 +22,14 @@ export function RootStack() {
           <Stack.Screen name="product" />
           <Stack.Screen name="barcode" />
           <Stack.Screen name="ledger" />
-          <Stack.Screen name="alerts" />
           <Stack.Screen name="settings" />
         </Stack.Protected>
         <Stack.Protected guard={!hasBranch}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
         <Stack.Screen name="scan" />
+        {/* Unprotected, because a tapped notification can outlast the last pairing. */}
+        <Stack.Screen name="alerts" />
       </Stack>
     </ThemeProvider>
   );

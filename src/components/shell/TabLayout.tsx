@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 
 import { useBranch } from '@/stores/branchHooks';
 
+import { NotificationOffer } from '../alerts/NotificationOffer';
 import { TABS } from '../navigation/tabs';
 import { BottomTabs } from './BottomTabs';
 import { TabHeader } from './TabHeader';
@@ -22,6 +23,7 @@ export function TabLayout() {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
+      <NotificationOffer />
     </>
   );
 }

@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+
+import type { AlertDay, AlertEntry } from '@/queries/alertHistory';
+import { GUTTER, SPACING } from '@/theme/layout';
+
+import { SectionHeading } from '../SectionHeading';
+import { AlertNotices } from './AlertNotices';
+import { AlertRow } from './AlertRow';
+
+type Row = AlertDay | AlertEntry;
+
+interface AlertListProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  days: AlertDay[];
+}
+
+const isEntry = (row?: Row): row is AlertEntry => row !== undefined && 'alert' in row;
+
+function getRowKey(row: Row, index: number): string {
+  if (isEntry(row)) return `${row.profile.id}:${row.alert.id}`;
+  // FlashList anchors on the first visible key, so a constant one keeps a new day in view.
+  return index === 0 ? 'first' : row.label;
+}
+
+export function AlertList({ days, refreshControl }: AlertListProps) {
+  const rows = days.flatMap((day): Row[] => [day, ...day.entries]);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={(row) => (isEntry(row) ? 'alert' : 'day')}
+      renderItem={({ item, index }) =>
+        isEntry(item) ? (
+          <AlertRow
+            entry={item}
+            isFirst={!isEntry(rows[index - 1])}
+            isLast={!isEntry(rows[index + 1])}
+          />
+        ) : (
+          <SectionHeading title={item.label} style={styles.heading} />
+        )
+      }
+      ListHeaderComponent={AlertNotices}
+      contentContainerStyle={styles.content}
+      refreshControl={refreshControl}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
+  heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

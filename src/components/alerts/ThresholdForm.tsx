@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { parseAmountInput } from '@/domain/amountInput';
+import { formatMoney, formatQuantity } from '@/domain/numberFormat';
+import type { Pairing } from '@/pairing/pairingStorage';
+import { useServices } from '@/stores/hooks';
+import { isZero } from '@contract/decimal';
+import type { Decimal } from '@contract/fields';
+
+import { Button } from '../Button';
+import { TextField } from '../TextField';
+import { Typography } from '../Typography';
+
+interface ThresholdFormProps {
+  pairing: Pairing;
+  onEdit: () => void;
+  onSubmit: (threshold: Decimal) => void;
+}
+
+export function ThresholdForm({ pairing, onEdit, onSubmit }: ThresholdFormProps) {
+  const { profile, largeSaleThreshold } = pairing;
+  const { locale } = useServices().device;
+  const format = { locale, currency: profile.currency };
+  const [text, setText] = useState(
+    isZero(largeSaleThreshold) ? '' : formatQuantity(largeSaleThreshold, locale),
+  );
+  const [error, setError] = useState<string | null>(null);
+  const desktopValue = isZero(profile.largeSaleThreshold)
+    ? 'not set'
+    : formatMoney(profile.largeSaleThreshold, format);
+
+  function handleChange(value: string) {
+    setText(value);
+    setError(null);
+    onEdit();
+  }
+
+  function handleSubmit() {
+    const result = parseAmountInput(text.trim() || '0', format);
+    if ('error' in result) setError(result.error);
+    else onSubmit(result.amount);
+  }
+
+  return (
+    <>
+      <Typography tone="textMuted">
+        {`This phone alerts you to sales at ${profile.name} of this amount or more.`}
+      </Typography>
+      <TextField
+        label={`Amount in ${profile.currency}`}
+        hint={`Leave empty or enter 0 to use the desktop’s value (${desktopValue}).`}
+        error={error}
+        value={text}
+        inputMode="decimal"
+        selectTextOnFocus
+        onChangeText={handleChange}
+        onSubmitEditing={handleSubmit}
+      />
+      <Button label="Save" onPress={handleSubmit} />
+    </>
+  );
+}

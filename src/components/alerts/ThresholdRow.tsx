@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import type { Pairing } from '@/pairing/pairingStorage';
+import { useBranches, useDevice, useToasts } from '@/stores/hooks';
+import { getEffectiveThreshold } from '@contract/alertRules';
+import { isZero } from '@contract/decimal';
+import type { Decimal } from '@contract/fields';
+
+import { Amount } from '../Amount';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+import { ThresholdForm } from './ThresholdForm';
+
+const TITLE = 'Large-sale threshold';
+
+function getSubtitle({ profile, largeSaleThreshold }: Pairing): string {
+  if (!isZero(largeSaleThreshold)) return profile.name;
+  return isZero(profile.largeSaleThreshold)
+    ? `${profile.name} · No large-sale alerts until you set one here or on the desktop`
+    : `${profile.name} · Desktop’s value`;
+}
+
+export function ThresholdRow({ pairing }: { pairing: Pairing }) {
+  const { profile } = pairing;
+  const isOnline = useDevice((state) => state.isOnline);
+  const updatePairing = useBranches((state) => state.updatePairing);
+  const showToast = useToasts((state) => state.showToast);
+  const [sheetStatus, setSheetStatus] = useState<'closed' | 'open' | 'edited'>('closed');
+  const threshold = getEffectiveThreshold(pairing.largeSaleThreshold, profile.largeSaleThreshold);
+
+  function saveThreshold(largeSaleThreshold: Decimal) {
+    setSheetStatus('closed');
+    if (!isOnline) showToast('The new threshold applies once you are back online');
+    updatePairing(profile.id, { largeSaleThreshold }).catch(() =>
+      showToast('Could not save the threshold — free up some storage'),
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        title={TITLE}
+        subtitle={getSubtitle(pairing)}
+        leading={<IconTile icon="options-outline" />}
+        trailing={threshold && <Amount value={threshold} currency={profile.currency} />}
+        hasChevron
+        onPress={() => setSheetStatus('open')}
+      />
+      <Sheet
+        title={TITLE}
+        isOpen={sheetStatus !== 'closed'}
+        hasUnsavedInput={sheetStatus === 'edited'}
+        onClose={() => setSheetStatus('closed')}
+      >
+        <ThresholdForm
+          pairing={pairing}
+          onEdit={() => setSheetStatus('edited')}
+          onSubmit={saveThreshold}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import Big from 'big.js';
+
+import { DECIMAL_PATTERN, type Decimal } from '@contract/fields';
+
+import { formatQuantity, type MoneyFormat } from './numberFormat';
+import { convertToAsciiDigits } from './search';
+
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+/** "500.-" and "500,–" denote a whole amount. */
+const WHOLE_AMOUNT_SUFFIX = /(\d)[.,][-–]+$/;
+const NEGATIVE_NOTATION = /^[-−–]|[-−–]$|^\(.*\)$/;
+/** Digits without groups, in groups of three, or in Indian groups such as "11 23 000". */
+const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}( \d{3})+|[1-9]\d?( \d{2})+ \d{3})$/;
+
+function normalizeInput(text: string): string {
+  return convertToAsciiDigits(text.normalize('NFKC'))
+    .toUpperCase()
+    .replace(DIRECTION_MARKS, '')
+    .replace(/٫/g, '.')
+    .replace(/[\s'‘’٬]+/g, ' ');
+}
+
+/** Returns the code and the symbols of the currency, longest first. */
+function listCurrencySymbols({ locale, currency }: MoneyFormat): string[] {
+  const symbols = (['symbol', 'narrowSymbol'] as const).map((currencyDisplay) => {
+    const options = { style: 'currency', currency, currencyDisplay } as const;
+    const zeroText = normalizeInput(new Intl.NumberFormat(locale, options).format(0));
+    return zeroText.replace(/0([.,]0+)?/, '').trim();
+  });
+  return [currency, ...symbols].sort((left, right) => right.length - left.length);
+}
+
+/** Returns null when `text` is not a number with that `decimalSeparator`. */
+function parseNumber(text: string, decimalSeparator: string) {
+  const [integerText = '', fraction = '', ...extraParts] = text.split(decimalSeparator);
+  const integer = integerText.replace(/[.,]/g, ' ');
+  const isValid =
+    extraParts.length === 0 && INTEGER_PATTERN.test(integer) && /^\d*$/.test(fraction);
+  if (!isValid) return null;
+  const value = new Big(`0${integer.replaceAll(' ', '')}.${fraction}0`);
+  return { value, fractionDigitCount: fraction.length };
+}
+
+/** Parses a typed or pasted amount of 0 or more. `error` is a message for the user. */
+export function parseAmountInput(
+  input: string,
+  format: MoneyFormat,
+): { amount: Decimal } | { error: string } {
+  const { locale, currency } = format;
+  const text = listCurrencySymbols(format)
+    .reduce((rest, symbol) => rest.replace(symbol, ' '), normalizeInput(input))
+    .trim()
+    .replace(WHOLE_AMOUNT_SUFFIX, '$1');
+  if (NEGATIVE_NOTATION.test(text)) return { error: 'The amount cannot be negative.' };
+  if (!/\d/.test(text) || /[^\d., ]/.test(text)) {
+    return { error: `Enter an amount in ${currency}, using digits only.` };
+  }
+
+  const hasDecimalComma = formatQuantity('0.5', locale).includes(',');
+  const localNumber = parseNumber(text, hasDecimalComma ? ',' : '.');
+  // Some keypads offer only the separator of another locale.
+  const foreignNumber = parseNumber(text, hasDecimalComma ? '.' : ',');
+  const number = localNumber ?? foreignNumber;
+  if (!number) {
+    return { error: `Check the separators. Write it like ${formatQuantity('12500', locale)}.` };
+  }
+
+  const { maximumFractionDigits = 0 } = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+  }).resolvedOptions();
+  const { value, fractionDigitCount } = number;
+  if (fractionDigitCount > maximumFractionDigits && foreignNumber?.value.gt(value)) {
+    const decimalText = formatQuantity(value.toFixed(), locale);
+    const integerText = foreignNumber.value.toFixed();
+    return {
+      error: `This could mean ${decimalText} or ${integerText}. Leave out the thousands separator.`,
+    };
+  }
+  if (!value.round(maximumFractionDigits).eq(value)) {
+    const limit = maximumFractionDigits === 0 ? 'no' : `at most ${maximumFractionDigits}`;
+    return { error: `${currency} amounts have ${limit} decimal places.` };
+  }
+  const amount = value.toFixed();
+  return DECIMAL_PATTERN.test(amount) ? { amount } : { error: 'This amount is too large.' };
+}
