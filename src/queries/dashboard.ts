@@ -1,3 +1,4 @@
+import type { BranchCache } from '@/cache/branchCache';
 import { deriveFromCollection, findRecord, readCollection } from '@/cache/reading';
 import { SNAPSHOT_ID } from '@contract/collections';
 import { isPositive } from '@contract/decimal';
@@ -6,9 +7,13 @@ import type { DashboardSnapshot } from '@contract/documents';
 import type { CacheQuery } from './cacheQuery';
 
 /** Resolves with null when the desktop has published no snapshot. */
+export function readSnapshot(cache: BranchCache): Promise<DashboardSnapshot | null> {
+  return findRecord(cache, 'snapshot', SNAPSHOT_ID);
+}
+
 export const snapshotQuery: CacheQuery<undefined, DashboardSnapshot | null> = {
   collections: ['snapshot'],
-  load: (cache) => findRecord(cache, 'snapshot', SNAPSHOT_ID),
+  load: readSnapshot,
 };
 
 /** Counts the customers whose balance is positive. */

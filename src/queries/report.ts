@@ -1,12 +1,12 @@
 import { findRecord } from '@/cache/reading';
 import { getReportTimeline, type ReportTimeline } from '@/domain/reportTimeline';
 import type { BusinessCalendar } from '@contract/businessDate';
-import { SNAPSHOT_ID } from '@contract/collections';
 import { compareDecimals } from '@contract/decimal';
 import type { ReportSummary } from '@contract/documents';
 import type { ReportPeriod } from '@contract/records';
 
 import type { CacheQuery } from './cacheQuery';
+import { readSnapshot } from './dashboard';
 
 export type Report = ReportSummary & { timeline: ReportTimeline };
 
@@ -19,7 +19,7 @@ export const reportQuery: CacheQuery<
   async load(cache, { period, ...calendar }) {
     const [summary, snapshot] = await Promise.all([
       findRecord(cache, 'reports', period),
-      findRecord(cache, 'snapshot', SNAPSHOT_ID),
+      readSnapshot(cache),
     ]);
     const report = summary && {
       ...summary,

@@ -30,8 +30,8 @@ export function usePace(snapshot: DashboardSnapshot): PaceState {
 
   if (result.status === 'noCache') return { status: 'incomplete' };
   if (result.status !== 'ready') return result;
-  if (!result.isComplete || getBusinessDate(cutoffTime, params) < date)
-    return { status: 'incomplete' };
+  const isDaySynced = result.isComplete && getBusinessDate(cutoffTime, params) >= date;
+  if (!isDaySynced) return { status: 'incomplete' };
   if (result.data?.date === date) return { status: 'ready', pace: result.data };
   return { status: result.isPending ? 'loading' : 'empty' };
 }
