@@ -23,20 +23,36 @@ function compareByName(left: CatalogEntry, right: CatalogEntry): number {
   return left.searchText === right.searchText ? 0 : 1;
 }
 
-// Sorted partitions leave the final sort, which cannot yield, only the merging of their runs.
-const loadPartitionEntries = deriveFromPartition('products', (products) =>
+function mergeSortedEntries(left: CatalogEntry[], right: CatalogEntry[]): CatalogEntry[] {
+  const merged: CatalogEntry[] = [];
+  let rightIndex = 0;
+  let rightEntry = right[0];
+  for (const leftEntry of left) {
+    while (rightEntry && rightEntry.searchText < leftEntry.searchText) {
+      merged.push(rightEntry);
+      rightEntry = right[++rightIndex];
+    }
+    merged.push(leftEntry);
+  }
+  return merged.concat(right.slice(rightIndex));
+}
+
+const loadSortedPartition = deriveFromPartition('products', (products) =>
   products.map(createEntry).sort(compareByName),
 );
 
-/** Resolves with every product, sorted by name. */
+/** Resolves with every product, sorted by name. It merges in pairs, because `sort` cannot yield. */
 export const loadCatalog = deriveFromCollection('products', async (cache) => {
   const slice = startTimeSlice();
-  const entries: CatalogEntry[] = [];
+  const sortedRuns: CatalogEntry[][] = [];
   for (const key of listPartitionKeys(cache, 'products')) {
-    entries.push(...(await loadPartitionEntries(cache, key)));
+    sortedRuns.push(await loadSortedPartition(cache, key));
     await slice.yieldIfElapsed();
   }
-  entries.sort(compareByName);
-  await slice.yieldIfElapsed();
-  return entries;
+  while (sortedRuns.length > 1) {
+    const [left = [], right = []] = sortedRuns.splice(0, 2);
+    sortedRuns.push(mergeSortedEntries(left, right));
+    await slice.yieldIfElapsed();
+  }
+  return sortedRuns[0] ?? [];
 });

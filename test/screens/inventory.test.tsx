@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProduct } from '../fakes/recordBuilders';
 import { pressButton, pressTab, pullToRefresh, renderSyncedApp } from '../support/renderApp';
@@ -107,6 +107,7 @@ describe('Inventory', () => {
 
     await pressButton('Share reorder list');
 
+    await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     expect(services.sharing.sharedFiles[0].text.split('\n')).toEqual([
       'Reorder list: Harbor Street',
       expect.stringMatching(/^Stock on \d+ \w+ \d{4} at \d\d:\d\d$/),

@@ -23,7 +23,7 @@ export function ProductList({ listing, isComplete }: ProductListProps) {
   const titles = {
     all: formatCount(entries.length, 'product', locale),
     lowStock: 'Most urgent first',
-    fastSelling: 'Most sold in 7 days',
+    fastSelling: 'Best sellers first',
   };
   const canShare = segment === 'lowStock' && isComplete;
 

@@ -5,7 +5,7 @@ import { formatQuantity } from '@/domain/numberFormat';
 import { formatDaysLeft } from '@/domain/reorder';
 import { formatWithUnit, getStockStatus } from '@/domain/stock';
 import type { InventorySegment } from '@/queries/inventory';
-import { isNegative } from '@contract/decimal';
+import { isNegative, isPositive } from '@contract/decimal';
 import type { Product } from '@contract/documents';
 
 import { useMoneyFormat } from '../FormatProvider';
@@ -22,8 +22,8 @@ interface ProductRowProps {
 
 function formatSubtitle({ product, segment }: ProductRowProps, locale: string): string {
   if (segment === 'all') return product.sku;
-  if (segment === 'lowStock') return formatDaysLeft(product, locale);
-  return `${formatWithUnit(product.sold7d, product.unit, locale)} sold`;
+  if (segment === 'lowStock' && isPositive(product.stock)) return formatDaysLeft(product, locale);
+  return `${formatWithUnit(product.sold7d, product.unit, locale)} sold in 7 days`;
 }
 
 export function ProductRow({ product, segment }: ProductRowProps) {

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { productQuery } from '@/queries/product';
-import { useSyncActivity } from '@/stores/branchHooks';
 import { useCacheQuery } from '@/stores/useCacheQuery';
 import { SPACING } from '@/theme/layout';
 
@@ -30,12 +29,7 @@ function ProductContent({ id }: { id: string }) {
   const result = useCacheQuery(productQuery, { id });
   if (result.status !== 'ready')
     return <QueryFallback result={result} skeleton={<ProductSkeleton />} />;
-  return result.data ? <ProductDetails product={result.data} /> : <MissingProduct />;
-}
-
-function MissingProduct() {
-  // A tapped alert opens this screen while the sync that brings its product is still running.
-  if (useSyncActivity().isSyncing) return <ProductSkeleton />;
+  if (result.data) return <ProductDetails product={result.data} />;
   return (
     <EmptyState
       icon="cube-outline"
