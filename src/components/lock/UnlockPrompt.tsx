@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useServices, useSettings } from '@/stores/hooks';
+import { useDevice, useServices, useSettings } from '@/stores/hooks';
 
 import { EmptyState } from '../EmptyState';
 import { ScrollContent } from '../ScrollContent';
@@ -11,6 +11,8 @@ import { verifyOwner } from './verifyOwner';
 export function UnlockPrompt({ onUnlock }: { onUnlock: () => void }) {
   const { screenLock } = useServices();
   const updateSettings = useSettings((state) => state.updateSettings);
+  const isForeground = useDevice((state) => state.isForeground);
+  const hasPromptedRef = useRef(false);
   const [isEnrolled, setIsEnrolled] = useState(true);
 
   function requestUnlock(onNotEnrolled: () => void) {
@@ -24,12 +26,15 @@ export function UnlockPrompt({ onUnlock }: { onUnlock: () => void }) {
   const unlockOrExplain = () => requestUnlock(() => setIsEnrolled(false));
   // Removing the phone's screen lock needs its PIN, so the owner has already been verified.
   const unlockOrDisable = () => requestUnlock(() => updateSettings({ isAppLockEnabled: false }));
-  const handleMount = useEffectEvent(unlockOrExplain);
+  const handleFirstForeground = useEffectEvent(unlockOrExplain);
 
   useEffect(() => {
+    // iOS mounts the app for a background job too, when it cannot show a prompt.
+    if (!isForeground || hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
     Keyboard.dismiss();
-    handleMount();
-  }, []);
+    handleFirstForeground();
+  }, [isForeground]);
 
   return (
     <ScrollContent>
