@@ -18,10 +18,14 @@ export const scenarios: Scenario[] = [
   {
     ...SALES_TAB,
     name: 'filtered-scrolled',
-    path: '/sales?from=2026-12-10&to=2027-01-08&status=partial',
+    path: '/sales?from=2026-11-01&to=2027-01-08&status=partial',
     async steps({ page }) {
+      const olderHeading = page.getByRole('heading', { name: /Nov$/ }).first();
       await page.mouse.move(160, 500);
-      await page.mouse.wheel(0, 900);
+      for (let stepCount = 0; stepCount < 100 && !(await olderHeading.isVisible()); stepCount++) {
+        await page.mouse.wheel(0, 700);
+      }
+      await olderHeading.waitFor();
     },
   },
   {

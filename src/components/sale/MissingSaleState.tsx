@@ -14,7 +14,7 @@ export function MissingSaleState({ isAwaitingSync }: { isAwaitingSync: boolean }
       <EmptyState
         icon="cloud-download-outline"
         title="This sale has not loaded yet"
-        message="It opens here as soon as this phone has synced it."
+        message="It opens here after the next sync."
         action={{ label: 'Sync now', onPress: syncBranch, isBusy: isSyncing }}
       />
     );

@@ -7,6 +7,7 @@ import { RETENTION_DAY_COUNT } from '@/domain/retention';
 import { createRange, type DateRange } from '@/domain/saleFilter';
 import { useCacheIndex } from '@/stores/branchHooks';
 import type { Colors } from '@/theme/colors';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/typography';
 import type { IsoDate } from '@contract/fields';
@@ -93,6 +94,13 @@ function createCalendarTheme(colors: Colors): CalendarProps['theme'] {
 }
 
 const styles = StyleSheet.create({
-  // The height of six weeks keeps the arrows in one position from month to month.
-  calendar: { minHeight: 358, paddingLeft: 0, paddingRight: 0, marginHorizontal: -10 },
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * MIN_TOUCH_SIZE,
+    // The height of six weeks keeps the arrows in one position from month to month.
+    minHeight: 358,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
 });

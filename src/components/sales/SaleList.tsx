@@ -47,8 +47,7 @@ export function SaleList({ data, hasTotals, onDateViewed }: SaleListProps) {
   const footerLabel = filter.searchText ? 'Searching older days…' : 'Loading older days…';
   return (
     <SyncedList
-      // A new filter starts at the top.
-      key={JSON.stringify(filter)}
+      filterKey={JSON.stringify(filter)}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={(row) => (isDay(row) ? 'day' : 'sale')}

@@ -16,14 +16,24 @@ export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerNam
   const { timeZone } = useBranch().profile;
   const { locale } = useMoneyFormat();
   const details = [
-    formatTime(sale.createdAt, timeZone),
+    `${formatTime(sale.createdAt, timeZone)} ·`,
     getCustomerLabel(sale.customerId, customerName),
-    formatCount(sale.lineCount, 'item', locale),
+    `· ${formatCount(sale.lineCount, 'item', locale)}`,
   ];
+  // Separate texts keep a long name to one line, and a right-to-left name from reordering the rest.
+  const subtitle = (
+    <View style={styles.details}>
+      {details.map((text, index) => (
+        <Typography key={index} variant="label" tone="textMuted" numberOfLines={1}>
+          {text}
+        </Typography>
+      ))}
+    </View>
+  );
   return (
     <ListRow
       title={sale.number}
-      subtitle={details.join(' · ')}
+      subtitle={subtitle}
       onPress={() => router.navigate(getSaleHref(sale.id, sale.businessDate))}
       trailing={
         <>
@@ -40,5 +50,8 @@ export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerNam
   );
 }
 
-// The minimum width aligns the chips of most rows.
-const styles = StyleSheet.create({ total: { minWidth: 68, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+  // The minimum width aligns the chips of most rows.
+  total: { minWidth: 68, alignItems: 'flex-end' },
+});

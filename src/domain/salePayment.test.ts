@@ -1,0 +1,20 @@
+import { getBalanceDue, getExcessPayment } from './salePayment';
+
+it.each([
+  ['100', '40', 'partial', '60'],
+  ['0.3', '0.1', 'partial', '0.2'],
+  ['18.40', '20', 'paid', '0'],
+  ['40', '0', 'refunded', '0'],
+  ['-15', '0', 'unpaid', '0'],
+])('total %s, paid %s and status %s leave %s due', (total, paid, paymentStatus, expected) => {
+  expect(getBalanceDue({ total, paid, paymentStatus })).toBe(expected);
+});
+
+it.each([
+  ['18.40', '20', 'paid', { label: 'Change', amount: '1.6' }],
+  ['-15', '0', 'unpaid', { label: 'Credit to customer', amount: '15' }],
+  ['-15', '0', 'refunded', null],
+  ['100', '100', 'paid', null],
+])('total %s, paid %s and status %s have the excess %j', (total, paid, paymentStatus, expected) => {
+  expect(getExcessPayment({ total, paid, paymentStatus })).toEqual(expected);
+});
