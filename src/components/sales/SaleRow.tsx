@@ -10,6 +10,7 @@ import { Amount } from '../Amount';
 import { useMoneyFormat } from '../FormatProvider';
 import { ListRow } from '../ListRow';
 import { getSaleHref } from '../navigation/recordLinks';
+import { Typography } from '../Typography';
 import { PaymentStatusChip } from './PaymentStatusChip';
 
 export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerName?: string }) {
