@@ -75,6 +75,15 @@ describe('a branch card', () => {
     expect(await screen.findByText('No figures from the desktop yet')).toBeOnTheScreen();
   });
 
+  it('asks for a connection when it is offline with no cache', async () => {
+    const { services, runtime } = await renderBranches([HARBOR]);
+
+    await act(async () => services.network.setOnline(false));
+    await act(() => runtime.branches.getState().clearCaches());
+
+    expect(screen.getByText('No data synced yet — connect to the internet')).toBeOnTheScreen();
+  });
+
   it.each([
     [/Stale/, { lastSyncAt: getDaysAgo(1) }],
     [/Revoked/, { isRevoked: true }],

@@ -153,6 +153,17 @@ describe('a failed attempt', () => {
     expect(await findHeading('Harbor Street')).toBeOnTheScreen();
   });
 
+  it('is reported in a toast after the user has left', async () => {
+    const { server, services, pos } = await openScan();
+    const { releaseRequests } = blockRequests(server, () => true);
+    await scanCode(services, createExpiredCode(pos));
+    await pressButton('Back');
+
+    await act(async () => releaseRequests());
+
+    expect(screen.getByText('Pairing failed — scan a new code')).toBeOnTheScreen();
+  });
+
   it('says when the phone cannot store the pairing', async () => {
     const { services, pos } = await openScan();
     jest.spyOn(services.secureStore, 'setItem').mockRejectedValue(new Error('Disk full'));

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { daySalesQuery } from '@/queries/branches';
+import { snapshotQuery } from '@/queries/dashboard';
 import { useBranch, useBusinessToday } from '@/stores/branchHooks';
+import { useDevice } from '@/stores/hooks';
 import { useCacheQuery } from '@/stores/useCacheQuery';
 import { SPACING } from '@/theme/layout';
 
@@ -26,20 +27,21 @@ const NO_SALES_MESSAGES = {
 export function BranchCard({ isActive }: { isActive: boolean }) {
   const { profile } = useBranch();
   const today = useBusinessToday();
-  const result = useCacheQuery(daySalesQuery, null);
+  const isOnline = useDevice((state) => state.isOnline);
+  const result = useCacheQuery(snapshotQuery, undefined);
   const sales = result.status === 'ready' ? result.data : null;
 
   return (
     <Card isHighlighted={isActive}>
-      <View style={styles.header}>
-        <Typography variant="row" weight="semibold" style={styles.shrinkable}>
-          {profile.name}
-        </Typography>
-        {isActive && <Icon name="checkmark-circle" size={16} tone="accent" />}
-        <View style={styles.chip}>
-          <BranchStatusChip />
+      <SplitRow style={styles.header}>
+        <View style={styles.name}>
+          <Typography variant="row" weight="semibold" style={styles.shrinkable}>
+            {profile.name}
+          </Typography>
+          {isActive && <Icon name="checkmark-circle" size={16} tone="accent" />}
         </View>
-      </View>
+        <BranchStatusChip />
+      </SplitRow>
       {sales ? (
         <Amount variant="figure" value={sales.salesTotal} />
       ) : (
@@ -53,6 +55,7 @@ export function BranchCard({ isActive }: { isActive: boolean }) {
         ) : (
           <Typography variant="label" tone="textMuted">
             {NO_SALES_MESSAGES[result.status]}
+            {result.status === 'noCache' && !isOnline && ' — connect to the internet'}
           </Typography>
         )}
         <View style={styles.shrinkable}>
@@ -64,8 +67,8 @@ export function BranchCard({ isActive }: { isActive: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.sm },
+  header: { rowGap: SPACING.xs, marginBottom: SPACING.sm },
+  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinkable: { flexShrink: 1 },
-  chip: { marginLeft: 'auto' },
   footer: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

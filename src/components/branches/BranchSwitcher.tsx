@@ -10,6 +10,9 @@ import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { BranchSheet } from './BranchSheet';
 
+/** The name shares one line with the header's buttons; larger text would leave a few letters. */
+const MAX_NAME_SCALE = 1.3;
+
 export function BranchSwitcher() {
   const { profile } = useBranch();
   const [isOpen, setIsOpen] = useState(false);
@@ -17,7 +20,12 @@ export function BranchSwitcher() {
     <>
       <Touchable accessibilityHint="Switches branch" onPress={() => setIsOpen(true)}>
         <View style={styles.nameRow}>
-          <Typography variant="heading" numberOfLines={1} style={styles.name}>
+          <Typography
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_NAME_SCALE}
+            style={styles.name}
+          >
             {profile.name}
           </Typography>
           <Icon name="chevron-down" size={16} />

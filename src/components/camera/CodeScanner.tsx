@@ -42,7 +42,7 @@ export function CodeScanner({ hint, busyLabel, ...viewfinderProps }: CodeScanner
       <EmptyState
         icon="videocam-off-outline"
         title="The camera did not start"
-        message="Close any other app that is using it, then try again."
+        message="Close any other app that is using it."
         action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
       />
     );

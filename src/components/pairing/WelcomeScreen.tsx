@@ -46,12 +46,13 @@ export function WelcomeScreen() {
         <Typography variant="callout" weight="regular" tone="textMuted">
           Tillsight needs your desktop POS. Open its pairing screen to show the code.
         </Typography>
-        <Button
-          icon="qr-code-outline"
-          label="Scan pairing code"
-          onPress={() => router.navigate('/scan')}
-        />
       </ScrollContent>
+      <Button
+        icon="qr-code-outline"
+        label="Scan pairing code"
+        onPress={() => router.navigate('/scan')}
+        style={styles.button}
+      />
     </Screen>
   );
 }
@@ -64,11 +65,12 @@ const styles = StyleSheet.create({
     opacity: 0.06,
     transform: [{ rotate: '12deg' }],
   },
-  content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.xl, paddingBottom: 0 },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 10, paddingVertical: SPACING.xxl },
   // The mark is inset within its square, so this aligns its edge with the text.
   logo: { marginLeft: -10, marginBottom: -SPACING.xs },
   tagline: { marginTop: -SPACING.xs, marginBottom: SPACING.xl },
   feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   featureText: { flex: 1 },
+  button: { marginHorizontal: SPACING.xl, marginVertical: SPACING.md },
 });

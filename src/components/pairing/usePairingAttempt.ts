@@ -6,7 +6,7 @@ import type { PairingFailure } from '@/pairing/redeemCode';
 import { useBranches, useSettings, useSync, useToasts } from '@/stores/hooks';
 import type { BranchProfile } from '@contract/branch';
 
-/** The minimum time between requests for a code that stays in view while the server is unreachable. */
+/** While the server is unreachable, a code that stays in view is sent again after this delay. */
 const RETRY_DELAY_MS = 5000;
 
 export interface FailedAttempt {
@@ -50,6 +50,7 @@ export function usePairingAttempt() {
     failuresRef.current.set(codeText, failedAttempt);
     isLockedRef.current = false;
     if (failure === 'unreachable') showToast('Could not connect — check your internet connection');
+    else if (!navigation.isFocused()) showToast('Pairing failed — scan a new code');
     triggerHaptic('error');
     setAttempt(failedAttempt);
   }
