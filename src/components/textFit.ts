@@ -12,11 +12,15 @@ function estimateGlyphWidth(character: string): number {
   return GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? MAX_GLYPH_WIDTH;
 }
 
+/** Returns an upper estimate of the width of `text`, as a multiple of its font size. */
+export function estimateEmWidth(text: string): number {
+  return [...text].reduce((sum, character) => sum + estimateGlyphWidth(character), 0);
+}
+
 /**
  * Returns the largest font size up to `maxFontSize` at which `text` fits `width` on one line.
  * `adjustsFontSizeToFit` needs `numberOfLines`, which truncates digits when it fails to fit them.
  */
 export function getFittedFontSize(text: string, width: number, maxFontSize: number): number {
-  const emWidth = [...text].reduce((sum, character) => sum + estimateGlyphWidth(character), 0);
-  return Math.max(1, Math.min(maxFontSize, Math.floor(width / emWidth)));
+  return Math.max(1, Math.min(maxFontSize, Math.floor(width / estimateEmWidth(text))));
 }
