@@ -14,6 +14,7 @@ import { SegmentedControl } from '../SegmentedControl';
 import { SkeletonList } from '../SkeletonList';
 import { QueryFallback } from '../sync/QueryFallback';
 import { SyncedScrollContent } from '../sync/SyncedScrollContent';
+import { useIsCompact } from '../useIsCompact';
 import { InventoryEmptyState } from './InventoryEmptyState';
 import { ProductList } from './ProductList';
 
@@ -25,6 +26,7 @@ const SCAN_ACTION = {
 
 export function InventoryScreen() {
   const { locale } = useMoneyFormat();
+  const isCompact = useIsCompact();
   const [filter, setFilter] = useState<InventoryFilter>({ segment: 'all', searchText: '' });
   const updateFilter = (changes: Partial<InventoryFilter>) => setFilter({ ...filter, ...changes });
   const result = useCacheQuery(inventoryQuery, filter);
@@ -41,7 +43,7 @@ export function InventoryScreen() {
 
   const { data: listing, isComplete } = result;
   const lowStockLabel =
-    isComplete && listing.lowStockCount > 0
+    isComplete && !isCompact && listing.lowStockCount > 0
       ? `Low stock · ${formatQuantity(listing.lowStockCount, locale)}`
       : 'Low stock';
 
