@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+
+import { formatAge, type UnpaidCharge } from '@/domain/ageing';
+import { getBalanceLabel, getBalanceStatus } from '@/domain/dues';
+import type { Party } from '@contract/documents';
+import type { IsoDate } from '@contract/fields';
+
+import { Amount } from '../Amount';
+import { Avatar } from '../Avatar';
+import { useMoneyFormat } from '../FormatProvider';
+import { ListRow } from '../ListRow';
+import { getLedgerHref } from '../navigation/recordLinks';
+
+interface PartyRowProps {
+  party: Party;
+  /** Undefined until the ageing is computed. */
+  oldestCharge: UnpaidCharge | undefined;
+  today: IsoDate;
+}
+
+export function PartyRow({ party, oldestCharge, today }: PartyRowProps) {
+  const { locale } = useMoneyFormat();
+  const status = getBalanceStatus(party);
+  const subtitle =
+    status === 'owed' && oldestCharge
+      ? `Oldest unpaid: ${formatAge(oldestCharge, today, locale)}`
+      : getBalanceLabel(party);
+  return (
+    <ListRow
+      title={party.name}
+      subtitle={subtitle}
+      leading={<Avatar name={party.name} />}
+      trailing={<Amount value={party.balance} tone={status === 'settled' ? 'textMuted' : 'text'} />}
+      onPress={() => router.navigate(getLedgerHref(party.id))}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { formatDate } from '@/domain/dateFormat';
+import { getBalanceLabel } from '@/domain/dues';
+import type { Ledger } from '@/domain/ledger';
+import { RETENTION_DAY_COUNT } from '@/domain/retention';
+import { useBusinessToday } from '@/stores/branchHooks';
+import type { IsoDate } from '@contract/fields';
+
+import { Amount } from '../Amount';
+import { Card } from '../Card';
+import { Typography } from '../Typography';
+
+/** A longer name would fill the screen in the title variant. */
+const MAX_TITLE_LENGTH = 40;
+
+export interface LedgerProps {
+  ledger: Ledger;
+  /** False while entries can be missing from `ledger`. */
+  isComplete: boolean;
+}
+
+function formatLastPayment(date: IsoDate | null, today: IsoDate): string {
+  if (!date) return `No payment in the last ${RETENTION_DAY_COUNT} days`;
+  return `Last payment ${date === today ? 'today' : `on ${formatDate(date)}`}`;
+}
+
+export function LedgerSummary({ ledger: { party, lastPaymentDate }, isComplete }: LedgerProps) {
+  const today = useBusinessToday();
+  return (
+    <>
+      <Typography variant={party.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} isHeader>
+        {party.name}
+      </Typography>
+      <Card accessible>
+        <Typography variant="overline" tone="textMuted">
+          {getBalanceLabel(party)}
+        </Typography>
+        <Amount variant="display" value={party.balance} />
+        {isComplete && (
+          <Typography variant="label" tone="textMuted">
+            {formatLastPayment(lastPaymentDate, today)}
+          </Typography>
+        )}
+      </Card>
+    </>
+  );
+}
