@@ -1,20 +1,16 @@
-import { View } from 'react-native';
-
 import { splitWideRuns } from '@/domain/saleReceipt';
 import { defineStyles } from '@/theme/defineStyles';
 import { SPACING } from '@/theme/layout';
 
 import { Typography } from '../Typography';
+import { CardSegment, type SegmentPosition } from './CardSegment';
 import { COLUMN_WIDTH_EM, type ReceiptMetrics } from './receiptMetrics';
 
-const PAPER_RADIUS = 6;
 const TEXT_PROPS = { variant: 'mono', tone: 'onPaper', allowFontScaling: false } as const;
 
-interface ReceiptLineProps {
+interface ReceiptLineProps extends SegmentPosition {
   text: string;
   metrics: ReceiptMetrics;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 export function ReceiptLine({ text, metrics, isFirst, isLast }: ReceiptLineProps) {
@@ -24,7 +20,11 @@ export function ReceiptLine({ text, metrics, isFirst, isLast }: ReceiptLineProps
   // A wide glyph is 1 em wide, and the spacing extends it to two columns.
   const wideFont = { ...font, letterSpacing: fontSize * (2 * COLUMN_WIDTH_EM - 1) };
   return (
-    <View style={[styles.paper, { paddingLeft }, isFirst && styles.first, isLast && styles.last]}>
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      style={[styles.paper, { paddingLeft }, isFirst && styles.first, isLast && styles.last]}
+    >
       <Typography {...TEXT_PROPS} align="left" style={[font, { minHeight: font.lineHeight }]}>
         {splitWideRuns(text).map((run, index) =>
           index % 2 === 0 ? (
@@ -36,27 +36,12 @@ export function ReceiptLine({ text, metrics, isFirst, isLast }: ReceiptLineProps
           ),
         )}
       </Typography>
-    </View>
+    </CardSegment>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  paper: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.paper,
-  },
-  first: {
-    paddingTop: SPACING.xl,
-    borderTopWidth: 1,
-    borderTopLeftRadius: PAPER_RADIUS,
-    borderTopRightRadius: PAPER_RADIUS,
-  },
-  last: {
-    paddingBottom: SPACING.xl,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: PAPER_RADIUS,
-    borderBottomRightRadius: PAPER_RADIUS,
-  },
+  paper: { backgroundColor: colors.paper },
+  first: { paddingTop: SPACING.xl },
+  last: { paddingBottom: SPACING.xl },
 }));

@@ -44,7 +44,11 @@ export function CalendarDay({ date, state, onPress }: CalendarDayProps) {
       ]}
     >
       <View style={[styles.content, (isStart || isEnd) && styles.boundary]}>
-        <Typography variant="row" tone={isStart || isEnd ? 'onAccent' : tone} isTabular>
+        <Typography
+          variant="row"
+          tone={isStart || isEnd ? 'onAccent' : tone}
+          maxFontSizeMultiplier={1.4}
+        >
           {date.day}
         </Typography>
       </View>
