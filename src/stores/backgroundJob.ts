@@ -1,5 +1,6 @@
 import type { AlertChecker } from './alertChecker';
 import { pruneAlertLog } from './alertEffects';
+import type { BranchTask } from './alertTask';
 import { getActiveBranch, type CoreStores } from './coreStores';
 import { runStoreEffect } from './storeEffect';
 import type { SyncStore } from './syncStore';
@@ -21,9 +22,11 @@ export async function runBackgroundJob(
   stores: CoreStores,
   sync: SyncStore,
   alertChecker: AlertChecker,
+  registerBranch: BranchTask,
 ): Promise<void> {
+  const { branches } = stores.branches.getState();
   await Promise.all(
-    stores.branches.getState().branches.map(({ id }) => alertChecker.checkServer(id)),
+    branches.flatMap(({ id }) => [alertChecker.checkServer(id), registerBranch(id)]),
   );
   const branch = getActiveBranch(stores);
   if (branch && stores.settings.getState().syncMode !== 'manual') {

@@ -71,3 +71,12 @@ it('registers a threshold that is reverted during a request', async () => {
 
   expect(getRegistration().largeSaleThreshold).toBe('500');
 });
+
+it('registers in the background job while the app is closed', async () => {
+  phone = await createSyncedPhone();
+  await setThreshold('200');
+
+  await phone.services.background.runJob();
+
+  expect(getRegistration().largeSaleThreshold).toBe('200');
+});

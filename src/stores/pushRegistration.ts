@@ -1,4 +1,4 @@
-import { createBranchTask } from './alertTask';
+import { createBranchTask, type BranchTask } from './alertTask';
 import type { PairedBranch } from './branchStore';
 import type { CoreStores } from './coreStores';
 import { runStoreEffect } from './storeEffect';
@@ -20,10 +20,16 @@ async function registerPush({ branches, services }: CoreStores, branch: PairedBr
   await updatePairing(id, { registeredThreshold: largeSaleThreshold });
 }
 
+/** The task makes no request for a branch whose threshold the server already holds. */
+export function createRegistrationTask(stores: CoreStores): BranchTask {
+  return createBranchTask(stores, (branch) => registerPush(stores, branch));
+}
+
 /** Registers each new pairing and each changed threshold as soon as the phone is online. */
-export function registerPushWhenOnline(stores: CoreStores): () => void {
-  const { branches, device } = stores;
-  const registerBranch = createBranchTask(stores, (branch) => registerPush(stores, branch));
+export function registerPushWhenOnline(
+  { branches, device }: CoreStores,
+  registerBranch: BranchTask,
+): () => void {
   const getPendingBranches = () =>
     device.getState().isOnline ? branches.getState().branches.filter(needsRegistration) : [];
 

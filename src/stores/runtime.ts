@@ -7,7 +7,7 @@ import { runBackgroundJob, scheduleBackgroundJob } from './backgroundJob';
 import { listenToBranches } from './branchListeners';
 import { createCoreStores, type CoreStores } from './coreStores';
 import { runClock } from './deviceStore';
-import { registerPushWhenOnline } from './pushRegistration';
+import { createRegistrationTask, registerPushWhenOnline } from './pushRegistration';
 import { runStoreEffect } from './storeEffect';
 import { syncIfLive, syncOnActivation, syncOnTimer } from './syncScheduler';
 import { createSyncStore } from './syncStore';
@@ -29,6 +29,7 @@ export function createRuntime(services: Services) {
   const stores = createCoreStores(services);
   const sync = createSyncStore(stores);
   const alertChecker = createAlertChecker(stores);
+  const registerBranch = createRegistrationTask(stores);
   const setOnline = (isOnline: boolean) => stores.device.setState({ isOnline });
 
   const loadState = memoizeSuccess(async () => {
@@ -50,7 +51,7 @@ export function createRuntime(services: Services) {
         syncIfLive(stores, sync, branchId);
       }),
       checkIncomingAlerts(stores, alertChecker),
-      registerPushWhenOnline(stores),
+      registerPushWhenOnline(stores, registerBranch),
       flushUnpairQueueWhenOnline(stores),
       scheduleBackgroundJob(stores),
     ];
@@ -60,7 +61,7 @@ export function createRuntime(services: Services) {
   services.network.onChange(setOnline);
   services.background.defineJob(async () => {
     await loadState();
-    await runBackgroundJob(stores, sync, alertChecker);
+    await runBackgroundJob(stores, sync, alertChecker, registerBranch);
   });
 
   return { ...stores, sync, loadState, startEffects };

@@ -85,6 +85,7 @@ export const scenarios: Scenario[] = [
     name: 'threshold-error',
     async steps({ page }) {
       await page.getByRole('button', { name: 'Large-sale threshold' }).first().click();
+      await page.evaluate(() => window.harness.waitUntilStable());
       await page.getByLabel('Amount in USD').fill('1.000');
       await page.getByRole('button', { name: 'Save' }).click();
     },

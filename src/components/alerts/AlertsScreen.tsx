@@ -4,6 +4,7 @@ import { markAllAlertsRead } from '@/stores/alertActions';
 import { useAlertHistory, useUnreadAlertCount } from '@/stores/alertHooks';
 import { useRuntime, useSync } from '@/stores/hooks';
 
+import { useSyncAllBranches } from '../branches/useSyncAllBranches';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { StackScreen } from '../navigation/StackScreen';
@@ -29,10 +30,8 @@ function MarkAllReadButton() {
 }
 
 function AlertsContent() {
-  const { branches, sync } = useRuntime();
   const { history, reloadHistory } = useAlertHistory();
-  const syncBranches = () =>
-    Promise.all(branches.getState().branches.map(({ id }) => sync.getState().syncBranch(id)));
+  const syncBranches = useSyncAllBranches();
   const refreshControl = usePullToSync(syncBranches);
 
   if (history.status === 'ready' && history.days.length > 0) {

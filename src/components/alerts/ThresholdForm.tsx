@@ -48,7 +48,7 @@ export function ThresholdForm({ pairing, onEdit, onSubmit }: ThresholdFormProps)
       </Typography>
       <TextField
         label={`Amount in ${profile.currency}`}
-        hint={`Leave empty or enter 0 to use the desktop’s value (${desktopValue}).`}
+        hint={`Leave empty or enter 0 to use the desktop’s default (${desktopValue}).`}
         error={error}
         value={text}
         inputMode="decimal"

@@ -18,7 +18,7 @@ function getSubtitle({ profile, largeSaleThreshold }: Pairing): string {
   if (!isZero(largeSaleThreshold)) return profile.name;
   return isZero(profile.largeSaleThreshold)
     ? `${profile.name} · No large-sale alerts until you set one here or on the desktop`
-    : `${profile.name} · Desktop’s value`;
+    : `${profile.name} · Default`;
 }
 
 export function ThresholdRow({ pairing }: { pairing: Pairing }) {
