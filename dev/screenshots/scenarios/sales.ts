@@ -18,11 +18,11 @@ export const scenarios: Scenario[] = [
   {
     ...SALES_TAB,
     name: 'filtered-scrolled',
-    path: '/sales?from=2026-11-01&to=2027-01-08&status=partial',
+    path: '/sales?from=2027-01-02&to=2027-01-08&status=paid',
     async steps({ page }) {
-      const olderHeading = page.getByRole('heading', { name: /Nov$/ }).first();
+      const olderHeading = page.getByRole('heading', { name: /[2-5] Jan/ }).first();
       await page.mouse.move(160, 500);
-      for (let stepCount = 0; stepCount < 100 && !(await olderHeading.isVisible()); stepCount++) {
+      for (let stepCount = 0; stepCount < 200 && !(await olderHeading.isVisible()); stepCount++) {
         await page.mouse.wheel(0, 700);
       }
       await olderHeading.waitFor();
