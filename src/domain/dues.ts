@@ -11,7 +11,7 @@ const BALANCE_LABELS = {
   supplier: { owed: 'You owe', credit: 'You have credit', settled: 'Nothing owed' },
 };
 
-export interface PartyItem {
+interface PartyItem {
   party: Party;
   searchText: string;
   /** The absolute balance, for sorting. */

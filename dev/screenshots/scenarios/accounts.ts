@@ -37,6 +37,12 @@ const listViewStates = (view: string): Scenario[] => {
 export const scenarios: Scenario[] = [
   ...listViewStates('balances'),
   ...listViewStates('customers'),
+  {
+    name: 'customers-no-ledger',
+    state: 'noCache',
+    path: CUSTOMERS_PATH,
+    beforeLaunch: ({ controls }) => controls.hangRequests({ collection: 'ledger' }),
+  },
   { name: 'suppliers', state: 'synced', path: '/accounts?view=suppliers' },
   {
     name: 'customers-search',

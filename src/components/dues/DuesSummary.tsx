@@ -41,20 +41,22 @@ export function DuesSummary({ kind, sections: { owed, credit }, ageingBar }: Due
           </Typography>
           <Amount variant="title" value={owed.total} />
         </View>
+        {hasDifferentTotal && (
+          <KeyValueRow
+            isDense
+            label="Total on the Dashboard"
+            value={<Amount value={snapshot.customerDuesTotal} />}
+          />
+        )}
+        {snapshot && kind === 'supplier' && (
+          <KeyValueRow
+            isDense
+            label="Pending purchase orders"
+            value={formatQuantity(snapshot.pendingPoCount, format.locale)}
+          />
+        )}
         {owed.items.length > 0 && ageingBar}
       </View>
-      {hasDifferentTotal && (
-        <KeyValueRow
-          label="Total on the Dashboard"
-          value={<Amount value={snapshot.customerDuesTotal} />}
-        />
-      )}
-      {snapshot && kind === 'supplier' && (
-        <KeyValueRow
-          label="Pending purchase orders"
-          value={formatQuantity(snapshot.pendingPoCount, format.locale)}
-        />
-      )}
       {credit.items.length > 0 && (
         <KeyValueRow label="Credit, not deducted" value={<Amount value={credit.total} />} />
       )}

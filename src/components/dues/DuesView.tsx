@@ -79,5 +79,5 @@ export function DuesView({ kind, resetKey, onKindChange }: DuesViewProps) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -13,6 +13,8 @@ export const AMOUNT_COLUMNS = [
 
 export const AMOUNT_VARIANT = 'callout';
 export const COLUMN_GAP = 6;
+/** Separates adjacent amounts further when the row has room. */
+const MAX_COLUMN_PADDING = 8;
 /** Fits the longest column label. */
 const MIN_AMOUNT_WIDTH = 62;
 /** Fits a memo such as "INV-20417" on one line. */
@@ -43,5 +45,12 @@ export function getColumnWidths(
     runningBalance: getWidth(entries.map((entry) => entry.runningBalance).concat(openingBalance)),
   };
   const usedWidth = Object.values(widths).reduce((sum, width) => sum + width + COLUMN_GAP, 0);
-  return rowWidth - usedWidth >= MIN_MEMO_WIDTH * fontScale ? widths : null;
+  const freeWidth = rowWidth - usedWidth - MIN_MEMO_WIDTH * fontScale;
+  if (freeWidth < 0) return null;
+  const padding = Math.min(MAX_COLUMN_PADDING, Math.floor(freeWidth / AMOUNT_COLUMNS.length));
+  return {
+    ...widths,
+    credit: widths.credit + padding,
+    runningBalance: widths.runningBalance + padding,
+  };
 }
