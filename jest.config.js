@@ -21,6 +21,8 @@ const phoneProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The emulator tests mostly wait, so three workers pay off on two cores too.
+  maxWorkers: 3,
   projects: [
     {
       ...nodeProject,
@@ -43,6 +45,11 @@ module.exports = {
     {
       ...phoneProject,
       displayName: 'acceptance',
+      testEnvironment: '<rootDir>/test/setup/acceptanceEnvironment.js',
+      setupFilesAfterEnv: [
+        ...phoneProject.setupFilesAfterEnv,
+        '<rootDir>/test/setup/realNetwork.ts',
+      ],
       testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx'],
     },
     { ...nodeProject, displayName: 'e2e', testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] },

@@ -2,7 +2,6 @@ import { buildProduct } from '../../test/fakes/recordBuilders';
 import {
   createSyncedPhone,
   failRequests,
-  getBranch,
   getDaysAgo,
   launchRuntime,
   pairBranch,

@@ -7,6 +7,19 @@ import { createFakePush } from './fakePush';
 import { createListeners } from './listeners';
 import { createMemoryFileStore, createMemoryKeyValueStore } from './memoryStorage';
 
+function createFakeDevice() {
+  const device = {
+    name: 'Test phone',
+    locale: 'en-US',
+    appVersion: '1.0.0',
+    settingsOpenCount: 0,
+    async openSettings() {
+      device.settingsOpenCount++;
+    },
+  };
+  return device;
+}
+
 function createFakeNetwork() {
   const changes = createListeners<boolean>();
   let isOnline = true;
@@ -72,7 +85,7 @@ export function createFakeServices(backend: Backend) {
     backend,
     background: createFakeBackground(),
     camera: createFakeCamera(),
-    device: { name: 'Test phone', locale: 'en-US', appVersion: '1.0.0', async openSettings() {} },
+    device: createFakeDevice(),
     files: createMemoryFileStore(),
     keyValueStore: createMemoryKeyValueStore(),
     network: createFakeNetwork(),

@@ -4,12 +4,6 @@ import { buildParty, buildProduct, buildSale, buildSnapshot } from '../fakes/rec
 import { pressButton, pressControl, renderApp, setAppState } from '../support/renderApp';
 import { blockRequests, createSyncedPhone, failRequests, pairBranch } from '../support/testPhone';
 
-// expo-router/testing-library installs this mock, which lacks a hook of ConfirmDialog.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const NAKANO = { name: 'Nakano', currency: 'JPY', largeSaleThreshold: '50000' };
 const LOW_STOCK = { products: [buildProduct({ stock: '3' })] };
 const LARGE_SALE = { sales: [buildSale({ id: 'sale-2', number: 'S-2', total: '650' })] };

@@ -5,12 +5,6 @@ import { buildProduct } from '../fakes/recordBuilders';
 import { pressButton, pressControl, renderApp, setAppState } from '../support/renderApp';
 import { createSyncedPhone } from '../support/testPhone';
 
-// expo-router/testing-library installs this mock, which lacks a hook of ConfirmDialog.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const PRODUCT_PATH = '/product?id=product-1';
 const PRICE = '$4.50';
 const LOCK_TITLE = 'Tillsight is locked';

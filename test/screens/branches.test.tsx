@@ -15,12 +15,6 @@ import {
 } from '../support/renderApp';
 import { getDaysAgo, preparePhone } from '../support/testPhone';
 
-// The router's test library installs Reanimated's mock, which lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const HARBOR = { name: 'Harbor Street', sales: { salesTotal: '750', salesCount: 12 } };
 const AIRPORT = { name: 'Airport', sales: { salesTotal: '250', salesCount: 1 } };
 const NAKANO = { name: 'Nakano', currency: 'JPY', sales: { salesTotal: '312480' } };

@@ -9,12 +9,6 @@ import { blockRequests } from '../support/testPhone';
 
 jest.mock('@/lib/haptics');
 
-// The router's test library installs Reanimated's mock, which lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const EXPIRED_MESSAGE = 'Code expired — refresh it on the desktop';
 
 async function openScan(cameraState = {}) {

@@ -12,12 +12,6 @@ import {
 } from '../support/renderApp';
 import { readCachedIds } from '../support/testPhone';
 
-// expo-router/testing-library installs this mock, which lacks a hook of ConfirmDialog.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const RECORDS = { snapshot: buildSnapshot(), products: [buildProduct()] };
 
 const renderSettings = (settings = {}) => renderSyncedApp('/settings', RECORDS, { settings });

@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildSnapshot } from '../fakes/recordBuilders';
+import {
+  createEmulatorServices,
+  createPublishedPos,
+  expectText,
+  renderPairedApp,
+  scanPayload,
+} from '../support/emulatorApp';
+import { pressButton, pressControl, renderApp } from '../support/renderApp';
+
+const SNAPSHOT = {
+  salesTotal: '4286.50',
+  salesCount: 142,
+  revenue: '3968.98',
+  profit: '1214.30',
+  expenses: '386',
+  customerDuesTotal: '2940.75',
+  pendingPoCount: 4,
+};
+
+const createPos = () => createPublishedPos({ snapshot: buildSnapshot(SNAPSHOT) });
+
+async function openScan(cameraState = {}) {
+  const services = createEmulatorServices();
+  Object.assign(services.camera, cameraState);
+  const runtime = await renderApp(services);
+  await pressButton('Scan pairing code');
+  return { services, runtime };
+}
+
+/** Creates a real code, and moves its expiry into the past on the server too. */
+async function createExpiredCode(pos) {
+  const payload = await pos.createPairingCode();
+  const exp = payload.exp - 360;
+  const codes = globalThis.emulator
+    .getAdminFirestore()
+    .collection(`branches/${pos.branchId}/pairingCodes`);
+  const [reference] = await codes.listDocuments();
+  await reference.update('exp', exp);
+  return { ...payload, exp };
+}
+
+it('pairing: a scanned branch is listed, and its Dashboard shows all seven figures', async () => {
+  const pos = await createPos();
+  const { services } = await openScan();
+
+  await scanPayload(services, await pos.createPairingCode());
+  await screen.findByRole('heading', { name: 'Branches' });
+  await pressButton(/^Harbor Street/);
+
+  for (const figure of [
+    '$3,968.98',
+    '$4,286.50',
+    '142',
+    '$1,214.30',
+    '$386.00',
+    '$2,940.75',
+    '4',
+  ]) {
+    await expectText(figure);
+  }
+});
+
+it('expired code: the app says so and adds no branch', async () => {
+  const pos = await createPos();
+  const { services, runtime } = await openScan();
+
+  await scanPayload(services, await createExpiredCode(pos));
+
+  await expectText('Code expired — refresh it on the desktop');
+  expect(runtime.branches.getState().branches).toEqual([]);
+});
+
+it('camera permission: a denial is explained and leads to the system settings', async () => {
+  const { services } = await openScan({ permission: 'askable', promptResult: 'blocked' });
+  await expectText('Camera access is off');
+
+  await pressButton('Open settings');
+
+  expect(services.device.settingsOpenCount).toBe(1);
+});
+
+it('revocation: the branch is marked, and its cached figures stay readable', async () => {
+  const pos = await createPos();
+  await renderPairedApp([pos]);
+  await pos.revokeDevice((await pos.listDevices())[0].id);
+
+  await pressButton('Sync now');
+
+  await expectText('Pairing removed on desktop');
+  await expectText('$3,968.98');
+  await pressButton(/Harbor Street/);
+  await expectText('Revoked');
+});
+
+it('multiple branches: each Dashboard shows its own currency and figures', async () => {
+  const nakano = await createPublishedPos(
+    { snapshot: buildSnapshot({ revenue: '284073' }) },
+    { name: 'Nakano', currency: 'JPY' },
+  );
+  await renderPairedApp([await createPos(), nakano]);
+  await expectText('$3,968.98');
+
+  await pressButton(/Harbor Street/);
+  await pressControl('radio', /Nakano/);
+
+  await expectText('¥284,073');
+  expect(screen.queryAllByText(/\$/)).toEqual([]);
+});
+
+it('unpair: the last branch leaves no cache or device, and the app returns to Welcome', async () => {
+  const pos = await createPos();
+  const { services } = await renderPairedApp([pos]);
+
+  for (const name of [/Harbor Street/, 'All branches', 'Edit', 'Unpair Harbor Street', 'Unpair']) {
+    await pressButton(name);
+  }
+
+  await expectText('Scan pairing code');
+  await waitFor(async () => expect(await pos.listDevices()).toHaveLength(0));
+  expect(services.files.texts.size).toBe(0);
+});
