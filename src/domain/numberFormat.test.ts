@@ -16,6 +16,8 @@ describe('formatMoney', () => {
     ['1123000', 'INR', 'en-IN', '₹11,23,000.00'],
     ['1234.5', 'EUR', 'de-DE', '1.234,50\u00a0€'],
     ['9999999999999.99', 'USD', 'en-US', '$9,999,999,999,999.99'],
+    ['-123456789012345678.9', 'USD', 'en-US', '−$123,456,789,012,345,678.90'],
+    ['9999999999999.999', 'KWD', 'de-DE', '9.999.999.999.999,999\u00a0KWD'],
   ])('formats %s %s for %s', (value, currency, locale, expected) => {
     expect(formatMoney(value, { locale, currency })).toBe(expected);
   });

@@ -8,6 +8,8 @@ export interface MoneyFormat {
 }
 
 const MAX_FRACTION_DIGITS = 6;
+/** Intl on Hermes accepts only doubles, which hold 15 significant digits. */
+const MAX_EXACT_INTEGER_DIGITS = 15 - MAX_FRACTION_DIGITS;
 const formatters = new Map<string, { formatter: Intl.NumberFormat; fractionDigits?: number }>();
 
 /** Caches by arguments, because Hermes builds each Intl.NumberFormat through the platform. */
@@ -28,9 +30,25 @@ function roundDecimal(value: Decimal, locale: string, options: Intl.NumberFormat
   return rounded.eq(0) ? new Big(0) : rounded;
 }
 
+/** Formats a power of ten of the same length, and then fills in the digits that a double would lose. */
+function formatLongDecimal(value: Big, locale: string, options: Intl.NumberFormatOptions): string {
+  const { minimumFractionDigits = 0 } = getFormatter(locale, options).formatter.resolvedOptions();
+  const fractionDigits = Math.max(minimumFractionDigits, value.c.length - value.e - 1);
+  const digits = [...value.abs().toFixed(fractionDigits).replace('.', '')];
+  const { formatter } = getFormatter(locale, { ...options, minimumFractionDigits: fractionDigits });
+  const digitFormatter = getFormatter(locale, {}).formatter;
+  return formatter
+    .format(Number(`${value.s}e${value.e}`))
+    .replace(/\p{Nd}/gu, () => digitFormatter.format(Number(digits.shift())));
+}
+
 function formatDecimal(value: Decimal, locale: string, options: Intl.NumberFormatOptions): string {
-  const rounded = roundDecimal(value, locale, options).toNumber();
-  return getFormatter(locale, options).formatter.format(rounded).replace('-', '−');
+  const rounded = roundDecimal(value, locale, options);
+  const text =
+    rounded.e < MAX_EXACT_INTEGER_DIGITS
+      ? getFormatter(locale, options).formatter.format(rounded.toNumber())
+      : formatLongDecimal(rounded, locale, options);
+  return text.replace('-', '−');
 }
 
 export function formatMoney(value: Decimal, { locale, currency }: MoneyFormat): string {
