@@ -6,6 +6,9 @@ import { idSchema } from '../fields';
 import { createRecordSchemas } from '../records';
 import { createPosDatetimeSchema, posDecimalSchema } from './fields';
 
+/** The limit on the records and deletions of one request. */
+export const MAX_CHANGE_COUNT = 500;
+
 /** Creates the schema of `POST /v1/records`. A key may be null, as serializers write an unset one. */
 export function createPublishRequestSchema({ timeZone }: Pick<BranchProfile, 'timeZone'>) {
   const records = createRecordSchemas({

@@ -1,4 +1,4 @@
-import type { PublishRequestBody } from '@contract/pos/publishRequest';
+import { MAX_CHANGE_COUNT, type PublishRequestBody } from '@contract/pos/publishRequest';
 import { REPORT_PERIODS } from '@contract/records';
 
 import type { Books } from '../books/books';
@@ -12,10 +12,8 @@ import {
 } from './records';
 import { createReport, createSnapshot } from './summaries';
 
-/** The API's limit on records and deletions per request. */
-const MAX_RECORD_COUNT = 500;
 /** Leaves room in a request for the snapshot and the reports. */
-const MAX_ENTITY_COUNT = MAX_RECORD_COUNT - 1 - REPORT_PERIODS.length;
+const MAX_ENTITY_COUNT = MAX_CHANGE_COUNT - 1 - REPORT_PERIODS.length;
 
 function selectCollection<Name extends Entity['collection']>(entities: Entity[], name: Name) {
   return entities.filter(

@@ -1,8 +1,8 @@
 import { COLLECTION_NAMES } from '@contract/collections';
+import { MAX_CHANGE_COUNT } from '@contract/pos/publishRequest';
 
 import { assertNoIssues, PosError } from '../posError';
 
-const MAX_CHANGE_COUNT = 500;
 const MAX_SALE_LINE_COUNT = 5000;
 /** Leaves room in Firestore's 1 MiB for the server's fields and the storage overhead of each line. */
 const MAX_RECORD_BYTES = 950_000;
