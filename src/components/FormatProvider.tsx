@@ -1,11 +1,13 @@
-import { createContext, use, type PropsWithChildren } from 'react';
+import { createContext, use, useMemo, type PropsWithChildren } from 'react';
 
 import type { MoneyFormat } from '@/domain/numberFormat';
 
 const FormatContext = createContext<MoneyFormat | null>(null);
 
 export function FormatProvider({ locale, currency, children }: PropsWithChildren<MoneyFormat>) {
-  return <FormatContext value={{ locale, currency }}>{children}</FormatContext>;
+  // This provider renders after every poll, and a new value would render every list row again.
+  const format = useMemo(() => ({ locale, currency }), [locale, currency]);
+  return <FormatContext value={format}>{children}</FormatContext>;
 }
 
 export function useMoneyFormat(): MoneyFormat {

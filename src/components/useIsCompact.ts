@@ -4,8 +4,8 @@ import { MAX_CONTENT_WIDTH } from '@/theme/layout';
 
 const MIN_REGULAR_WIDTH = 330;
 
-/** Returns true when a narrow window or large text leaves no room for columns. */
-export function useIsCompact(): boolean {
+/** Returns true when a narrow window or large text leaves less than `minWidth` for columns. */
+export function useIsCompact(minWidth = MIN_REGULAR_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale < MIN_REGULAR_WIDTH;
+  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale < minWidth;
 }

@@ -10,5 +10,7 @@ export interface SharedFile {
 export interface SharingService {
   /** Writes the file and opens the system share sheet. Resolves on cancellation too. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Shares a short text as a message instead of an attachment. */
+  shareMessage(message: string): Promise<void>;
   deleteSharedFiles(branchId: string): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { BranchConnection } from '@/pairing/branchConnection';
 import type { BranchDocument } from '@contract/branch';
 
 import { deliverNewAlerts } from './alertDelivery';
-import { createBranchTask } from './alertTask';
+import { createBranchTask } from './branchTask';
 import { findBranch, type PairedBranch } from './branchStore';
 import type { CoreStores } from './coreStores';
 

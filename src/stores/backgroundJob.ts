@@ -1,6 +1,6 @@
 import type { AlertChecker } from './alertChecker';
 import { pruneAlertLog } from './alertEffects';
-import type { BranchTask } from './alertTask';
+import type { BranchTask } from './branchTask';
 import { getActiveBranch, type CoreStores } from './coreStores';
 import { runStoreEffect } from './storeEffect';
 import type { SyncStore } from './syncStore';

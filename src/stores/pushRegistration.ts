@@ -1,4 +1,4 @@
-import { createBranchTask, type BranchTask } from './alertTask';
+import { createBranchTask, type BranchTask } from './branchTask';
 import type { PairedBranch } from './branchStore';
 import type { CoreStores } from './coreStores';
 import { runStoreEffect } from './storeEffect';

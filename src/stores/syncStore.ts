@@ -9,7 +9,7 @@ import { branchProfileSchema } from '@contract/branch';
 import type { CollectionName } from '@contract/collections';
 
 import { findBranch, type PairedBranch } from './branchStore';
-import { createSyncContext, markRevoked, type CoreStores } from './coreStores';
+import { createSyncContext, getActiveBranch, markRevoked, type CoreStores } from './coreStores';
 
 export interface SyncActivity {
   isSyncing: boolean;
@@ -74,7 +74,9 @@ export function createSyncStore(stores: CoreStores) {
 
       const { failureCount } = getSyncActivity(get(), branch.id);
       const { showToast } = toasts.getState();
-      if (settings.getState().syncMode === 'manual') showToast('Sync failed — try again');
+      const isActive = getActiveBranch(stores)?.id === branch.id;
+      const isRetried = isActive && settings.getState().syncMode !== 'manual';
+      if (!isRetried) showToast('Sync failed — try again');
       else if (failureCount === 0) showToast('Sync failed, retrying');
       return failureCount + 1;
     }

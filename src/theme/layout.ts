@@ -4,4 +4,5 @@ export const RADIUS = { tile: 12, control: 14, card: 16, sheet: 24, full: 999 } 
 
 export const GUTTER = SPACING.lg;
 export const MIN_TOUCH_SIZE = 44;
+export const MIN_PHONE_WIDTH = 320;
 export const MAX_CONTENT_WIDTH = 680;

@@ -41,6 +41,10 @@ function createFakeSharing() {
       for await (const chunk of chunks) text += chunk;
       sharing.sharedFiles.push({ ...file, text });
     },
+    sharedMessages: [] as string[],
+    async shareMessage(message: string) {
+      sharing.sharedMessages.push(message);
+    },
     async deleteSharedFiles(branchId: string) {
       sharing.sharedFiles = sharing.sharedFiles.filter((file) => file.branchId !== branchId);
     },

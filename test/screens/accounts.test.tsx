@@ -221,7 +221,7 @@ describe('Ledger', () => {
     const { services } = await renderPath(path);
     await pressButton('Share');
     await pressButton(name);
-    return services.sharing.sharedFiles[0]?.text;
+    return services.sharing.sharedFiles[0]?.text ?? services.sharing.sharedMessages[0];
   }
 
   it('opens with the balance of the history that is cut off', async () => {

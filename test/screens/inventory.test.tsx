@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProduct } from '../fakes/recordBuilders';
-import { pressButton, pressTab, pullToRefresh, renderSyncedApp } from '../support/renderApp';
+import {
+  listRowTexts,
+  pressButton,
+  pressTab,
+  pullToRefresh,
+  renderSyncedApp,
+} from '../support/renderApp';
 
 const PRODUCTS = [
   { id: 'milk', name: 'Oat milk (1 L)', barcode: '036000291452', sold7d: '312' },
@@ -22,15 +28,7 @@ const PRODUCTS = [
 
 const NAME_PATTERN = /^(Oat milk \(1 L\)|Clémentines|cream|Delivery|Espresso beans)$/;
 
-const getCellIndex = (element) =>
-  element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
-
-/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
-const listNames = () =>
-  screen
-    .queryAllByText(NAME_PATTERN)
-    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
-    .map((text) => text.props.children);
+const listNames = () => listRowTexts(NAME_PATTERN);
 
 const getRow = (name) => screen.getByRole('button', { name });
 

@@ -15,6 +15,7 @@ import {
   DEFAULT_BRANCH,
 } from '../fakes/recordBuilders';
 import {
+  listRowTexts,
   pressButton,
   pressControl,
   pressTab,
@@ -51,15 +52,7 @@ const RECORDS = {
   ],
 };
 
-/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
-const getCellTop = (element) =>
-  StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent);
-
-const listNumbers = () =>
-  screen
-    .queryAllByText(/^S-/)
-    .sort((left, right) => getCellTop(left) - getCellTop(right))
-    .map((text) => text.props.children);
+const listNumbers = () => listRowTexts(/^S-/);
 
 const expectNumbers = (expected) => waitFor(() => expect(listNumbers()).toEqual(expected));
 

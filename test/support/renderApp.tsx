@@ -57,3 +57,14 @@ export async function setAppState(state) {
     .mock.calls.filter(([type]) => type === 'change');
   await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
+
+const getCellIndex = (element) =>
+  element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
+
+/** Returns the matching texts in screen order, which FlashList's recycled cells do not keep. */
+export function listRowTexts(pattern) {
+  return screen
+    .queryAllByText(pattern)
+    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
+    .map((text) => text.props.children);
+}

@@ -5,7 +5,7 @@ import { useCacheQuery } from '@/stores/useCacheQuery';
 import { SPACING } from '@/theme/layout';
 
 import { Amount } from '../Amount';
-import { UnpublishedState } from '../dashboard/UnpublishedState';
+import { UnpublishedState } from '../sync/UnpublishedState';
 import { SkeletonList } from '../SkeletonList';
 import { QueryFallback } from '../sync/QueryFallback';
 import { SyncedScrollContent } from '../sync/SyncedScrollContent';

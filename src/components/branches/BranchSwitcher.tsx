@@ -1,11 +1,10 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBranch } from '@/stores/branchHooks';
 import { SPACING } from '@/theme/layout';
 
 import { Icon } from '../Icon';
-import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { BranchSheet } from './BranchSheet';
@@ -13,16 +12,21 @@ import { BranchSheet } from './BranchSheet';
 /** The name shares one line with the header's buttons; larger text would leave a few letters. */
 const MAX_NAME_SCALE = 1.3;
 
-export function BranchSwitcher() {
+/** `children` appear below the branch name, as part of the button. */
+export function BranchSwitcher({ children }: PropsWithChildren) {
   const { profile } = useBranch();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable accessibilityHint="Switches branch" onPress={() => setIsOpen(true)}>
+      <Touchable
+        accessibilityHint="Switches branch"
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
         <View style={styles.nameRow}>
           <Typography
             variant="heading"
-            numberOfLines={1}
+            numberOfLines={children ? 1 : 2}
             maxFontSizeMultiplier={MAX_NAME_SCALE}
             style={styles.name}
           >
@@ -30,7 +34,7 @@ export function BranchSwitcher() {
           </Typography>
           <Icon name="chevron-down" size={16} />
         </View>
-        <SyncStatusLine />
+        {children}
       </Touchable>
       <BranchSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
@@ -38,6 +42,7 @@ export function BranchSwitcher() {
 }
 
 const styles = StyleSheet.create({
+  button: { justifyContent: 'center' },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { QueryFallback } from '../sync/QueryFallback';
 import { SyncedScrollContent } from '../sync/SyncedScrollContent';
 import { DashboardContent } from './DashboardContent';
 import { DashboardSkeleton } from './DashboardSkeleton';
-import { UnpublishedState } from './UnpublishedState';
+import { UnpublishedState } from '../sync/UnpublishedState';
 
 export function DashboardScreen() {
   const result = useCacheQuery(snapshotQuery, undefined);

@@ -1,6 +1,6 @@
 import type { DuesListing } from '@/queries/dues';
 
-import { UnpublishedState } from '../dashboard/UnpublishedState';
+import { UnpublishedState } from '../sync/UnpublishedState';
 import { EmptyState } from '../EmptyState';
 
 interface DuesEmptyStateProps {

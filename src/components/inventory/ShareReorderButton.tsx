@@ -2,7 +2,7 @@ import { formatDate, formatTime } from '@/domain/dateFormat';
 import { generateReorderText } from '@/domain/reorder';
 import type { InventoryListing } from '@/queries/inventory';
 import { usePairing } from '@/stores/branchHooks';
-import { useFileSharing } from '@/stores/useFileSharing';
+import { useSharing } from '@/stores/useSharing';
 import { getBusinessDate } from '@contract/businessDate';
 
 import { Button } from '../Button';
@@ -12,7 +12,7 @@ import { useMoneyFormat } from '../FormatProvider';
 export function ShareReorderButton({ listing }: { listing: InventoryListing }) {
   const { locale } = useMoneyFormat();
   const { profile, lastPublishedAt } = usePairing();
-  const { shareFile, isSharing } = useFileSharing();
+  const { shareFile, isSharing } = useSharing();
 
   function shareList() {
     const headerLines = [`Reorder list: ${profile.name}`];

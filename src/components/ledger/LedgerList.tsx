@@ -11,7 +11,7 @@ import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { SyncedList } from '../sync/SyncedList';
 import { Typography } from '../Typography';
 import { useMeasuredWidth } from '../useMeasuredWidth';
-import { CARD_INSET, CardSegment } from './CardSegment';
+import { CARD_INSET, CardSegment } from '../CardSegment';
 import { getColumnWidths } from './ledgerColumns';
 import { LedgerHeaderRow, LedgerRow, type LedgerItem } from './LedgerRow';
 import { LedgerSummary, type LedgerProps } from './LedgerSummary';

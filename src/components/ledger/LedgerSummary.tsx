@@ -7,10 +7,8 @@ import type { IsoDate } from '@contract/fields';
 
 import { Amount } from '../Amount';
 import { Card } from '../Card';
+import { RecordTitle } from '../RecordTitle';
 import { Typography } from '../Typography';
-
-/** A longer name would fill the screen in the title variant. */
-const MAX_TITLE_LENGTH = 40;
 
 export interface LedgerProps {
   ledger: Ledger;
@@ -27,9 +25,7 @@ export function LedgerSummary({ ledger: { party, lastPaymentDate }, isComplete }
   const today = useBusinessToday();
   return (
     <>
-      <Typography variant={party.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} isHeader>
-        {party.name}
-      </Typography>
+      <RecordTitle name={party.name} />
       <Card accessible>
         <Typography variant="overline" tone="textMuted">
           {getBalanceLabel(party)}

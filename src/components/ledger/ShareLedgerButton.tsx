@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { canReceiveReminder, formatReminder, generateStatement } from '@/domain/statement';
-import type { SharedFile } from '@/services/sharing';
 import { usePairing } from '@/stores/branchHooks';
-import { useFileSharing } from '@/stores/useFileSharing';
+import { useSharing } from '@/stores/useSharing';
 import { getBusinessDate } from '@contract/businessDate';
 
 import { useMoneyFormat } from '../FormatProvider';
@@ -18,14 +17,19 @@ export function ShareLedgerButton({ ledger, isComplete }: LedgerProps) {
   const { party } = ledger;
   const format = useMoneyFormat();
   const { profile, lastPublishedAt } = usePairing();
-  const { shareFile, isSharing } = useFileSharing();
+  const { shareFile, shareMessage, isSharing } = useSharing();
   const [isOpen, setIsOpen] = useState(false);
   const date = getBusinessDate(lastPublishedAt ?? party.updatedAt, profile);
   const context = { branchName: profile.name, date, format };
 
-  function shareText(title: string, chunks: SharedFile['chunks']) {
+  function shareStatement() {
     setIsOpen(false);
-    void shareFile(`${title} ${party.name}`, 'txt', chunks);
+    void shareFile(`Statement ${party.name}`, 'txt', generateStatement(ledger, context));
+  }
+
+  function shareReminder() {
+    setIsOpen(false);
+    void shareMessage(formatReminder(party, context));
   }
 
   return (
@@ -43,7 +47,7 @@ export function ShareLedgerButton({ ledger, isComplete }: LedgerProps) {
             subtitle="These entries and the balance"
             leading={<IconTile icon="document-text-outline" />}
             hasChevron
-            onPress={() => shareText('Statement', generateStatement(ledger, context))}
+            onPress={shareStatement}
           />
           {canReceiveReminder(party) && (
             <ListRow
@@ -51,7 +55,7 @@ export function ShareLedgerButton({ ledger, isComplete }: LedgerProps) {
               subtitle="A polite note with the amount due"
               leading={<IconTile icon="chatbubble-outline" />}
               hasChevron
-              onPress={() => shareText('Reminder', [formatReminder(party, context)])}
+              onPress={shareReminder}
             />
           )}
         </ListCard>

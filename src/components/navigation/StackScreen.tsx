@@ -1,4 +1,8 @@
-import { useNavigationState, useRoute } from 'expo-router/react-navigation';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigationState,
+  useRoute,
+} from 'expo-router/react-navigation';
 import type { ComponentProps } from 'react';
 
 import { DetailScreen } from '../DetailScreen';
@@ -21,8 +25,9 @@ export function StackScreen(props: StackScreenProps) {
   const { key } = useRoute();
   const backLabel = useNavigationState(({ routes }) => {
     const previous = routes[routes.findIndex((route) => route.key === key) - 1];
-    if (previous?.name === '(tabs)') return TABS[previous.state?.index ?? 0]?.title;
-    return previous && STACK_TITLES[previous.name];
+    if (previous?.name !== '(tabs)') return previous && STACK_TITLES[previous.name];
+    const tabName = getFocusedRouteNameFromRoute(previous) ?? 'index';
+    return TABS.find(({ name }) => name === tabName)?.title;
   });
   return <DetailScreen {...props} backLabel={backLabel} onBack={goBack} />;
 }

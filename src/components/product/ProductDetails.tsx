@@ -15,11 +15,9 @@ import { KeyValueRow } from '../KeyValueRow';
 import { ListCard } from '../ListCard';
 import { StatCard } from '../StatCard';
 import { StatGrid } from '../StatGrid';
+import { RecordTitle } from '../RecordTitle';
 import { Typography } from '../Typography';
 import { StockCard } from './StockCard';
-
-/** A longer name at title size would push the stock off the screen. */
-const MAX_TITLE_LENGTH = 40;
 
 export function ProductDetails({ product }: { product: Product }) {
   const { locale } = useMoneyFormat();
@@ -31,9 +29,7 @@ export function ProductDetails({ product }: { product: Product }) {
   return (
     <>
       <View style={styles.header}>
-        <Typography variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} isHeader>
-          {name}
-        </Typography>
+        <RecordTitle name={name} />
         <Typography variant="mono" tone="textMuted" selectable>
           {[sku, barcode].filter(Boolean).join(' · ')}
         </Typography>

@@ -3,7 +3,7 @@ import { useBranch } from '@/stores/branchHooks';
 import { useCacheQuery } from '@/stores/useCacheQuery';
 import { REPORT_PERIODS, type ReportPeriod } from '@contract/records';
 
-import { UnpublishedState } from '../dashboard/UnpublishedState';
+import { UnpublishedState } from '../sync/UnpublishedState';
 import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
 import { QueryFallback } from '../sync/QueryFallback';

@@ -3,7 +3,7 @@ import { defineStyles } from '@/theme/defineStyles';
 import { SPACING } from '@/theme/layout';
 
 import { Typography } from '../Typography';
-import { CardSegment, type SegmentPosition } from './CardSegment';
+import { CardSegment, type SegmentPosition } from '../CardSegment';
 import { COLUMN_WIDTH_EM, type ReceiptMetrics } from './receiptMetrics';
 
 const TEXT_PROPS = { variant: 'mono', tone: 'onPaper', allowFontScaling: false } as const;
@@ -23,6 +23,7 @@ export function ReceiptLine({ text, metrics, isFirst, isLast }: ReceiptLineProps
     <CardSegment
       isFirst={isFirst}
       isLast={isLast}
+      hasDivider={false}
       style={[styles.paper, { paddingLeft }, isFirst && styles.first, isLast && styles.last]}
     >
       <Typography {...TEXT_PROPS} align="left" style={[font, { minHeight: font.lineHeight }]}>
@@ -41,7 +42,7 @@ export function ReceiptLine({ text, metrics, isFirst, isLast }: ReceiptLineProps
 }
 
 const useStyles = defineStyles((colors) => ({
-  paper: { backgroundColor: colors.paper },
+  paper: { paddingRight: 0, backgroundColor: colors.paper },
   first: { paddingTop: SPACING.xl },
   last: { paddingBottom: SPACING.xl },
 }));

@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { formatQuantity, formatUnitPrice } from '@/domain/numberFormat';
-import { SPACING } from '@/theme/layout';
 import type { SaleLine } from '@contract/documents';
 
 import { Amount } from '../Amount';
-import { Divider } from '../Divider';
 import { useMoneyFormat } from '../FormatProvider';
 import { ListRow } from '../ListRow';
 import { getProductHref } from '../navigation/recordLinks';
-import { CardSegment, type SegmentPosition } from './CardSegment';
+import { CardSegment, type SegmentPosition } from '../CardSegment';
 
 interface SaleLineRowProps extends SegmentPosition {
   line: SaleLine;
@@ -21,8 +18,7 @@ export function SaleLineRow({ line, unit, ...position }: SaleLineRowProps) {
   const format = useMoneyFormat();
   const quantity = formatQuantity(line.qty, format.locale) + (unit ? ` ${unit}` : '');
   return (
-    <CardSegment {...position} style={styles.row}>
-      {!position.isFirst && <Divider />}
+    <CardSegment {...position}>
       <ListRow
         title={line.name}
         subtitle={`${quantity} × ${formatUnitPrice(line.unitPrice, format)}`}
@@ -33,5 +29,3 @@ export function SaleLineRow({ line, unit, ...position }: SaleLineRowProps) {
     </CardSegment>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.lg } });

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { saleDetailQuery } from '@/queries/saleDetail';
 import { useCacheQuery } from '@/stores/useCacheQuery';
-import { useFileSharing } from '@/stores/useFileSharing';
+import { useSharing } from '@/stores/useSharing';
 import type { Sale } from '@contract/documents';
 import type { IsoDate } from '@contract/fields';
 
@@ -52,7 +52,7 @@ function FallbackScreen({ children }: PropsWithChildren) {
 }
 
 function ShareReceiptButton({ sale }: { sale: Sale }) {
-  const { shareFile } = useFileSharing();
+  const { shareFile } = useSharing();
   const hasReceipt = sale.receiptText.trim() !== '';
   return (
     <IconButton

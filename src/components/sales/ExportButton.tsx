@@ -4,7 +4,7 @@ import { generateSalesCsv } from '@/queries/saleExport';
 import type { SaleListData } from '@/queries/saleList';
 import { useBranch } from '@/stores/branchHooks';
 import type { QueryResult } from '@/stores/useCacheQuery';
-import { useFileSharing } from '@/stores/useFileSharing';
+import { useSharing } from '@/stores/useSharing';
 
 import { IconButton } from '../IconButton';
 
@@ -20,7 +20,7 @@ function getDisabledReason(result: QueryResult<SaleListData>): string | null {
 
 export function ExportButton({ filter, result }: ExportButtonProps) {
   const { cache, profile } = useBranch();
-  const { shareFile, isSharing } = useFileSharing();
+  const { shareFile, isSharing } = useSharing();
   const disabledReason = getDisabledReason(result);
 
   function shareCsv() {

@@ -29,7 +29,7 @@ export function SyncStatusLine() {
   );
 
   return (
-    <>
+    <View>
       <View style={styles.row}>
         <Dot tone={tone} />
         <Typography
@@ -45,7 +45,7 @@ export function SyncStatusLine() {
           Desktop last seen {lastSeenText}
         </Typography>
       )}
-    </>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { SharedFile, SharingService } from '../sharing';
 import { deleteIfPresent } from './files';
@@ -39,6 +40,10 @@ export function createSharingService(): SharingService {
         pendingSharesByUri.set(file.uri, share);
       }
       await pendingSharesByUri.get(file.uri);
+    },
+
+    async shareMessage(message) {
+      await Share.share({ message });
     },
 
     async deleteSharedFiles(branchId) {

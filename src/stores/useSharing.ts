@@ -8,25 +8,31 @@ import { useServices, useToasts } from './hooks';
 
 const MIME_TYPES = { txt: 'text/plain', csv: 'text/csv' } as const;
 
-/** Shares a file of the scoped branch, and shows a toast when that fails. */
-export function useFileSharing() {
+/** Shares a file of the scoped branch or a message, and shows a toast when that fails. */
+export function useSharing() {
   const { sharing } = useServices();
   const branchId = useBranch().profile.id;
   const showToast = useToasts((state) => state.showToast);
   const [isSharing, setIsSharing] = useState(false);
 
-  async function shareFile(
+  async function trackShare(share: Promise<void>) {
+    setIsSharing(true);
+    await share.catch(() => showToast('Could not share — try again'));
+    setIsSharing(false);
+  }
+
+  function shareFile(
     title: string,
     extension: keyof typeof MIME_TYPES,
     chunks: SharedFile['chunks'],
   ) {
     const fileName = buildFileName(title, extension);
-    setIsSharing(true);
-    await sharing
-      .shareFile({ branchId, fileName, mimeType: MIME_TYPES[extension], chunks })
-      .catch(() => showToast('Could not share the file — try again'));
-    setIsSharing(false);
+    return trackShare(
+      sharing.shareFile({ branchId, fileName, mimeType: MIME_TYPES[extension], chunks }),
+    );
   }
 
-  return { shareFile, isSharing };
+  const shareMessage = (message: string) => trackShare(sharing.shareMessage(message));
+
+  return { shareFile, shareMessage, isSharing };
 }
