@@ -89,15 +89,26 @@ it('keeps only referenced files after a commit', async () => {
   );
 });
 
-it('returns the new records when a commit replaces a file during its read', async () => {
+it('returns the new records when a reload replaces a file during its read', async () => {
   const { pos, services } = await createPhone();
   const runtime = await launchRuntime(services);
   pos.publish({ sales: [buildSale({ id: 'new', createdAt: getDaysAgo(3) })] });
   const { readFile } = services.files;
   jest.spyOn(services.files, 'readFile').mockImplementationOnce(async (...path) => {
+    await getBranch(runtime, pos).cache.scheduleReload('sales');
     await syncBranch(runtime, pos);
     return readFile(...path);
   });
 
   expect(await readCachedIds(runtime, pos, 'sales')).toEqual(['current', 'earlier', 'new']);
+});
+
+it('reads each file once for concurrent queries', async () => {
+  const { pos, services } = await createPhone();
+  const runtime = await launchRuntime(services);
+  const readFile = jest.spyOn(services.files, 'readFile');
+
+  await Promise.all([readCachedIds(runtime, pos, 'sales'), readCachedIds(runtime, pos, 'sales')]);
+
+  expect(readFile).toHaveBeenCalledTimes(services.files.texts.size);
 });

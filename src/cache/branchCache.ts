@@ -66,7 +66,7 @@ export async function openBranchCache(
       const mergedPartitions = await storage.applyEdits(
         name,
         collection.stagedPartitions ?? collection.partitions,
-        planMerge(name, batch.changes),
+        await planMerge(name, batch.changes),
       );
       const isLastBatch = batch.completedUpdatedAt !== null;
       return {

@@ -1,3 +1,4 @@
+import { startTimeSlice } from '@/lib/timeSlice';
 import type { CollectionName } from '@contract/collections';
 import type { RecordOf } from '@contract/documents';
 import type { IsoDate } from '@contract/fields';
@@ -20,10 +21,11 @@ export type PartitionEdits<Name extends CollectionName> = Map<
 >;
 
 /** Plans a merge by id. Of several `changes` to one id, the last applies. */
-export function planMerge<Name extends CollectionName>(
+export async function planMerge<Name extends CollectionName>(
   name: Name,
   changes: RecordChange<Name>[],
-): PartitionEdits<Name> {
+): Promise<PartitionEdits<Name>> {
+  const slice = startTimeSlice();
   const changesById = new Map(changes.map((change) => [change.id, change]));
   const insertionsByKey = new Map<string, RecordOf<Name>[]>();
 
@@ -36,6 +38,7 @@ export function planMerge<Name extends CollectionName>(
   for (const { id, record, previousPartitionKeys = [id] } of changesById.values()) {
     for (const group of previousPartitionKeys) markPartition(getPartitionKey(name, group));
     if (record) markPartition(getRecordPartitionKey(name, record)).push(record);
+    await slice.yieldIfElapsed();
   }
 
   const edits: PartitionEdits<Name> = new Map();

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { memoizeSuccess } from '@/lib/memoizeSuccess';
 import { parseJson } from '@/lib/parseJson';
 import { startTimeSlice } from '@/lib/timeSlice';
 import type { FileStore } from '@/services/storage';
@@ -13,13 +14,14 @@ import { getRetentionDate } from './partitioning';
 /** Holds a catalog of 20,000 products together with about a week of a large store's sales. */
 const MEMORY_CACHE_TEXT_LENGTH = 20_000_000;
 
-export type MemoryCache = LRUCache<PartitionFile, readonly unknown[]>;
+/** Holds loaders, so that concurrent reads of one file parse it once. */
+export type MemoryCache = LRUCache<PartitionFile, () => Promise<readonly unknown[]>>;
 
 /** Creates the parsed-partition cache that all branches share. */
 export function createMemoryCache(): MemoryCache {
   return new LRUCache({
     maxSize: MEMORY_CACHE_TEXT_LENGTH,
-    sizeCalculation: (_records, file) => file.textLength,
+    sizeCalculation: (_loadRecords, file) => file.textLength,
   });
 }
 
@@ -33,17 +35,18 @@ export type PartitionStorage = ReturnType<typeof createPartitionStorage>;
 
 /** Reads and writes the partition files in `directory`. A file never changes once written. */
 export function createPartitionStorage(files: FileStore, memory: MemoryCache, directory: string) {
-  async function readRecords<Name extends CollectionName>(file: PartitionFile) {
-    let records = memory.get(file);
-    if (!records) {
-      const text = await files.readFile(directory, file.fileName);
-      const value = text?.length === file.textLength ? parseJson(text) : undefined;
-      if (!Array.isArray(value)) throw new DamagedFileError(file);
-      records = value;
-      memory.set(file, records);
-    }
+  async function parseFile(file: PartitionFile): Promise<readonly unknown[]> {
+    const text = await files.readFile(directory, file.fileName);
+    const value = text?.length === file.textLength ? parseJson(text) : undefined;
+    if (!Array.isArray(value)) throw new DamagedFileError(file);
+    return value;
+  }
+
+  function readRecords<Name extends CollectionName>(file: PartitionFile) {
+    const loadRecords = memory.get(file) ?? memoizeSuccess(() => parseFile(file));
+    memory.set(file, loadRecords);
     // Each record was validated before it was written.
-    return records as readonly RecordOf<Name>[];
+    return loadRecords() as Promise<readonly RecordOf<Name>[]>;
   }
 
   async function writeRecords<Name extends CollectionName>(
@@ -58,7 +61,7 @@ export function createPartitionStorage(files: FileStore, memory: MemoryCache, di
       oldestDate: records.map((record) => getRetentionDate(name, record)).sort()[0] ?? null,
     };
     await files.writeFile(directory, file.fileName, text);
-    memory.set(file, records);
+    memory.set(file, async () => records);
     return file;
   }
 

@@ -54,9 +54,12 @@ export function deriveFromPartition<Name extends CollectionName, Result>(
 ): (cache: BranchCache, key: string) => Promise<Result> {
   const getMemoized = createVersionMemo<Result>();
   return (cache, key) =>
-    getMemoized(cache.getCollection(name).partitions[key] ?? {}, () =>
-      cache.readPartition(name, key).then(computeValue),
-    );
+    getMemoized(cache.getCollection(name).partitions[key] ?? {}, async () => {
+      const slice = startTimeSlice();
+      const records = await cache.readPartition(name, key);
+      await slice.yieldIfElapsed();
+      return computeValue(records);
+    });
 }
 
 /** Defines a value that is computed once for each version of the collection `name`. */

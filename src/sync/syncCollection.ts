@@ -9,7 +9,8 @@ import { parseDocuments } from './parseDocuments';
 import { getWritableCache, type SyncContext } from './syncContext';
 
 const DEFAULT_PAGE_SIZE = 500;
-const MAX_BATCH_SIZE = 8000;
+/** Bounds memory. A batch of sales rewrites only its own days, so it need not keep doubling. */
+const MAX_SALE_BATCH_SIZE = 8000;
 const MAX_ATTEMPT_COUNT = 10;
 
 /** Brings one cached collection up to the state that `branch` describes. Safe to call concurrently. */
@@ -44,6 +45,7 @@ async function loadPages<Name extends CollectionName>(
 ): Promise<void> {
   const { session, appVersion, pageSize = DEFAULT_PAGE_SIZE, onProgress } = context;
   const commitBatch = () => getWritableCache(context).commitBatch(name, batch);
+  const maxBatchSize = name === 'sales' ? MAX_SALE_BATCH_SIZE : Infinity;
   let batch = createBatch<Name>(context.cache.getCollection(name).cursor);
   let loadedCount = 0;
   let totalCount: number | undefined;
@@ -65,7 +67,7 @@ async function loadPages<Name extends CollectionName>(
     // A page of hashed ids touches every partition. Doubling the batch size keeps the total bytes
     // written linear, where a commit per page would make them quadratic.
     loadedCount += page.length;
-    if (batch.changes.length >= Math.min(loadedCount / 2, MAX_BATCH_SIZE)) {
+    if (batch.changes.length >= Math.min(loadedCount / 2, maxBatchSize)) {
       if (!(await commitBatch())) return;
       batch = createBatch(batch.endCursor);
     }
