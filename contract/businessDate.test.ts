@@ -1,4 +1,4 @@
-import { addDays, getBusinessDate } from './businessDate';
+import { addDays, getBusinessDate, getHourStart } from './businessDate';
 
 const timeZone = 'America/New_York';
 
@@ -24,4 +24,12 @@ it('starts the day at the wall-clock hour when daylight saving begins', () => {
 
 it('adds days across a year boundary', () => {
   expect(addDays('2027-01-08', -90)).toBe('2026-10-10');
+});
+
+it.each([
+  ['an ordinary hour', '2027-01-08', 0, '2027-01-08T09:00:00.000Z'],
+  ['a skipped hour, as the next one', '2027-03-13', 22, '2027-03-14T07:00:00.000Z'],
+  ['a repeated hour, at its first occurrence', '2027-11-06', 21, '2027-11-07T05:00:00.000Z'],
+])('finds the start of %s', (_description, date, hourIndex, expected) => {
+  expect(getHourStart(date, hourIndex, { timeZone, dayStartHour: 4 })).toBe(expected);
 });

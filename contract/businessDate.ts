@@ -6,6 +6,7 @@ import type { Instant, IsoDate } from './fields';
 export type BusinessCalendar = Pick<BranchProfile, 'timeZone' | 'dayStartHour'>;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MINUTE_MS = 60_000;
 
 /** Returns the store's day that contains `time`. Hours before `dayStartHour` count as the day before. */
 export function getBusinessDate(time: Instant | number, calendar: BusinessCalendar): IsoDate {
@@ -16,4 +17,30 @@ export function getBusinessDate(time: Instant | number, calendar: BusinessCalend
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return moment.utc(new Date(date)).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+function getZone(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`timeZone "${timeZone}" is unknown`);
+  return zone;
+}
+
+// These two run in loops. They apply the zone's offset directly, because creating a moment is slow.
+
+/** Returns the wall-clock time in `timeZone`: "2027-01-08 15:31:00". */
+export function formatLocalTime(time: Instant, timeZone: string): string {
+  const timeMs = Date.parse(time);
+  const wallClock = new Date(timeMs - getZone(timeZone).utcOffset(timeMs) * MINUTE_MS);
+  return wallClock.toISOString().slice(0, 19).replace('T', ' ');
+}
+
+/** Returns the start of the wall-clock hour `hourIndex` of the store's day `date`, counted from 0. */
+export function getHourStart(
+  date: IsoDate,
+  hourIndex: number,
+  calendar: BusinessCalendar,
+): Instant {
+  const wallClockMs = new Date(date).setUTCHours(calendar.dayStartHour + hourIndex);
+  const offsetMs = getZone(calendar.timeZone).parse(wallClockMs) * MINUTE_MS;
+  return new Date(wallClockMs + offsetMs).toISOString();
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import moment from 'moment-timezone';
 
-import { addDays, type BusinessCalendar } from '@contract/businessDate';
+import { addDays, getHourStart, type BusinessCalendar } from '@contract/businessDate';
 import type { DashboardSnapshot, Sale } from '@contract/documents';
 import type { Decimal, Instant, IsoDate } from '@contract/fields';
 
@@ -68,11 +68,10 @@ function getTotalAt(runningTotals: RunningTotals, endTime: Instant): Decimal {
  * Returns the 25 full wall-clock hours from the start of `date` to its end, so that an index is the
  * same time of day on every date. An hour that daylight saving skips equals the next one.
  */
-function listHours(date: IsoDate, { timeZone, dayStartHour }: BusinessCalendar): Instant[] {
-  return Array.from({ length: HOURS_PER_DAY + 1 }, (_, index) => {
-    const wallClock = moment.utc(new Date(date).setUTCHours(dayStartHour + index));
-    return moment.tz(wallClock.toArray(), timeZone).toISOString();
-  });
+function listHours(date: IsoDate, calendar: BusinessCalendar): Instant[] {
+  return Array.from({ length: HOURS_PER_DAY + 1 }, (_, index) =>
+    getHourStart(date, index, calendar),
+  );
 }
 
 /** Returns the index of the first of `hours` whose total includes a sale at `time`. */

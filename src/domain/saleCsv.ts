@@ -1,9 +1,8 @@
-import moment from 'moment-timezone';
 import Papa from 'papaparse';
 
 import type { BranchProfile } from '@contract/branch';
+import { formatLocalTime } from '@contract/businessDate';
 import type { Sale } from '@contract/documents';
-import type { Instant } from '@contract/fields';
 
 import { getBalanceDue } from './salePayment';
 import type { CustomerIndex } from './saleSearch';
@@ -15,7 +14,6 @@ interface CsvContext extends Pick<BranchProfile, 'currency' | 'timeZone'> {
 }
 
 const NEWLINE = '\r\n';
-const MINUTE_MS = 60_000;
 
 /** A spreadsheet shows such an integer exactly as it is written. */
 const SHORT_INTEGER = /^[1-9]\d{0,10}$/;
@@ -31,15 +29,6 @@ const CONVERTED_PATTERNS = [
 function escapeText(text: string): string {
   const isConverted = CONVERTED_PATTERNS.some((pattern) => pattern.test(text));
   return isConverted && !SHORT_INTEGER.test(text) ? `'${text}` : text;
-}
-
-/** Applies the zone's offset directly, because a moment for each sale is too slow on a phone. */
-function formatLocalTime(time: Instant, timeZone: string): string {
-  const timeMs = Date.parse(time);
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new Error(`timeZone "${timeZone}" is unknown`);
-  const localTime = new Date(timeMs - zone.utcOffset(timeMs) * MINUTE_MS);
-  return localTime.toISOString().slice(0, 19).replace('T', ' ');
 }
 
 const COLUMNS: Record<string, (sale: Sale, context: CsvContext) => string> = {

@@ -1,5 +1,3 @@
-import moment from 'moment-timezone';
-
 import type { BranchCache } from '@/cache/branchCache';
 import { deriveFromCollection, readCollection } from '@/cache/reading';
 import { matchesAlertFilter } from '@/domain/alertFilter';
@@ -10,9 +8,9 @@ import { startTimeSlice } from '@/lib/timeSlice';
 import type { Pairing } from '@/pairing/pairingStorage';
 import { getEffectiveThreshold } from '@contract/alertRules';
 import type { BranchProfile } from '@contract/branch';
-import { addDays, getBusinessDate } from '@contract/businessDate';
+import { addDays, getBusinessDate, getHourStart } from '@contract/businessDate';
 import type { AlertEvent } from '@contract/documents';
-import type { Instant, IsoDate } from '@contract/fields';
+import type { IsoDate } from '@contract/fields';
 
 interface AlertSource {
   pairing: Pairing;
@@ -33,8 +31,18 @@ export interface AlertDay {
   entries: AlertEntry[];
 }
 
+/** All alerts of one branch on one day, newest first. */
+type BranchDay = Omit<AlertDay, 'entries'> & { alerts: AlertEvent[] };
+
+/** The latest grouping of each alert list, so that marking an alert as read does not repeat it. */
+const latestGroupings = new WeakMap<
+  readonly AlertEvent[],
+  { profile: BranchProfile; today: IsoDate; days: BranchDay[] }
+>();
+
 function compareNewestFirst(left: AlertEvent, right: AlertEvent): number {
-  return Number(left.createdAt < right.createdAt) - Number(left.createdAt > right.createdAt);
+  if (left.createdAt < right.createdAt) return 1;
+  return left.createdAt === right.createdAt ? 0 : -1;
 }
 
 /** Resolves with every cached alert of a branch, newest first. */
@@ -48,25 +56,51 @@ export function getUnreadIds({ cache, alertLog }: AlertSource): string[] {
 }
 
 /** An announced alert stays listed when a toggle or the threshold changes afterwards. */
-async function loadEntries(source: AlertSource, toggles: Settings['alerts']) {
+function createEntrySelector(source: AlertSource, toggles: Settings['alerts']) {
   const { profile, largeSaleThreshold } = source.pairing;
   const threshold = getEffectiveThreshold(largeSaleThreshold, profile.largeSaleThreshold);
-  const alerts = await loadAlerts(source.cache);
+  const filter = { toggles, threshold };
   const loggedIds = getLoggedIds(source.alertLog);
   const unreadIds = new Set(getUnreadIds(source));
-  return alerts
-    .filter((alert) => loggedIds.has(alert.id) || matchesAlertFilter(alert, { toggles, threshold }))
-    .map((alert): AlertEntry => ({ alert, profile, isUnread: unreadIds.has(alert.id) }));
-}
-
-function getDayStart(date: IsoDate, { timeZone, dayStartHour }: BranchProfile): Instant {
-  return moment.tz(`${date} ${dayStartHour}`, 'YYYY-MM-DD H', timeZone).toISOString();
+  return (alerts: AlertEvent[]) =>
+    alerts
+      .filter((alert) => matchesAlertFilter(alert, filter) || loggedIds.has(alert.id))
+      .map((alert): AlertEntry => ({ alert, profile, isUnread: unreadIds.has(alert.id) }));
 }
 
 /** Today and yesterday precede every dated group, because their dates differ between time zones. */
 function getSortKey(date: IsoDate, today: IsoDate): number {
   const recentIndex = [today, addDays(today, -1)].indexOf(date);
   return recentIndex >= 0 ? Number.MIN_SAFE_INTEGER + recentIndex : -Date.parse(date);
+}
+
+async function loadBranchDays({ cache, pairing: { profile } }: AlertSource, now: number) {
+  const slice = startTimeSlice();
+  const alerts = await loadAlerts(cache);
+  const today = getBusinessDate(now, profile);
+  const latest = latestGroupings.get(alerts);
+  if (latest?.profile === profile && latest.today === today) return latest.days;
+
+  const days: BranchDay[] = [];
+  let day: BranchDay | undefined;
+  let dayStart = '';
+  for (const alert of alerts) {
+    // The alerts are sorted, so the slow time zone conversion runs once for each day.
+    if (!day || alert.createdAt < dayStart) {
+      await slice.yieldIfElapsed();
+      const date = getBusinessDate(alert.createdAt, profile);
+      day = {
+        label: formatRelativeDate(date, today),
+        sortKey: getSortKey(date, today),
+        alerts: [],
+      };
+      days.push(day);
+      dayStart = getHourStart(date, 0, profile);
+    }
+    day.alerts.push(alert);
+  }
+  latestGroupings.set(alerts, { profile, today, days });
+  return days;
 }
 
 /** Groups the alerts of all `sources`, newest first. "Today" holds each branch's own current day. */
@@ -78,26 +112,19 @@ export async function loadAlertDays(
   const slice = startTimeSlice();
   const daysByLabel = new Map<string, AlertDay>();
   for (const source of sources) {
-    const { profile } = source.pairing;
-    const today = getBusinessDate(now, profile);
-    let day: AlertDay | undefined;
-    let dayStart = '';
-    for (const entry of await loadEntries(source, toggles)) {
-      // The entries are sorted, so the slow time zone conversion runs once for each day.
-      if (!day || entry.alert.createdAt < dayStart) {
-        const date = getBusinessDate(entry.alert.createdAt, profile);
-        const label = formatRelativeDate(date, today);
-        day = daysByLabel.get(label) ?? { label, sortKey: getSortKey(date, today), entries: [] };
-        daysByLabel.set(label, day);
-        dayStart = getDayStart(date, profile);
-        await slice.yieldIfElapsed();
+    const selectEntries = createEntrySelector(source, toggles);
+    for (const { label, sortKey, alerts } of await loadBranchDays(source, now)) {
+      await slice.yieldIfElapsed();
+      const entries = selectEntries(alerts);
+      const day = daysByLabel.get(label);
+      if (day) {
+        day.entries = day.entries
+          .concat(entries)
+          .sort((left, right) => compareNewestFirst(left.alert, right.alert));
+      } else if (entries.length > 0) {
+        daysByLabel.set(label, { label, sortKey, entries });
       }
-      day.entries.push(entry);
     }
   }
-  const days = [...daysByLabel.values()].sort((left, right) => left.sortKey - right.sortKey);
-  for (const { entries } of days) {
-    entries.sort((left, right) => compareNewestFirst(left.alert, right.alert));
-  }
-  return days;
+  return [...daysByLabel.values()].sort((left, right) => left.sortKey - right.sortKey);
 }

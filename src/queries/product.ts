@@ -16,12 +16,13 @@ export const productsByCodeQuery: CacheQuery<{ code: string }, Product[]> = {
   collections: ['products'],
   async load(cache, { code }) {
     const catalog = await loadCatalog(cache);
+    const candidates = listCodeForms(code).flatMap((form) =>
+      filterByTerms(catalog, [form]).map(({ product }) => ({ form, product })),
+    );
     const findByField = (field: 'barcode' | 'sku') =>
-      listCodeForms(code).flatMap((form) =>
-        filterByTerms(catalog, [form])
-          .map((entry) => entry.product)
-          .filter((product) => normalizeCode(product[field] ?? '') === form),
-      );
+      candidates
+        .filter(({ form, product }) => normalizeCode(product[field] ?? '') === form)
+        .map(({ product }) => product);
     const barcodeMatches = findByField('barcode');
     return barcodeMatches.length > 0 ? barcodeMatches : findByField('sku');
   },
