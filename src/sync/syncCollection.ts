@@ -1,4 +1,5 @@
 import type { ChangeBatch } from '@/cache/branchCache';
+import { startTimeSlice } from '@/lib/timeSlice';
 import type { Cursor } from '@/services/backend';
 import type { BranchDocument } from '@contract/branch';
 import type { CollectionName } from '@contract/collections';
@@ -46,6 +47,7 @@ async function loadPages<Name extends CollectionName>(
   const { session, appVersion, pageSize = DEFAULT_PAGE_SIZE, onProgress } = context;
   const commitBatch = () => getWritableCache(context).commitBatch(name, batch);
   const maxBatchSize = name === 'sales' ? MAX_SALE_BATCH_SIZE : Infinity;
+  const slice = startTimeSlice();
   let batch = createBatch<Name>(context.cache.getCollection(name).cursor);
   let loadedCount = 0;
   let totalCount: number | undefined;
@@ -55,6 +57,8 @@ async function loadPages<Name extends CollectionName>(
       if (batch.endCursor !== batch.startCursor) await commitBatch();
       throw error;
     });
+    // Full pages of several collections can arrive in one turn of the event loop.
+    if (page.length === pageSize) await slice.yieldIfElapsed();
     const { changes, hasInvalidRecord } = await parseDocuments(name, page);
     const lastDocument = page.at(-1);
     batch.changes.push(...changes);
