@@ -2,6 +2,7 @@ import { isPositive, isZero, sumDecimals } from '@contract/decimal';
 import type { Party } from '@contract/documents';
 import type { Decimal } from '@contract/fields';
 
+import { compareStrings } from './compareStrings';
 import { filterByTerms, normalizeText, parseSearchTerms } from './search';
 
 export type BalanceStatus = 'owed' | 'credit' | 'settled';
@@ -34,13 +35,18 @@ export function getBalanceStatus({ balance }: Party): BalanceStatus {
   return isPositive(balance) ? 'owed' : 'credit';
 }
 
+/** Returns true for a customer who owes the store. */
+export function isDebtor(party: Party): boolean {
+  return party.kind === 'customer' && getBalanceStatus(party) === 'owed';
+}
+
 /** Says who owes whom, from the store's side. */
 export function getBalanceLabel(party: Party): string {
   return BALANCE_LABELS[party.kind][getBalanceStatus(party)];
 }
 
 function compareItems(left: PartyItem, right: PartyItem): number {
-  return right.magnitude - left.magnitude || (left.searchText < right.searchText ? -1 : 1);
+  return right.magnitude - left.magnitude || compareStrings(left.searchText, right.searchText);
 }
 
 /** Collects the `parties` with `status`, so that a credit never reduces the total that is owed. */

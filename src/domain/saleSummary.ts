@@ -1,6 +1,7 @@
 import type { Sale } from '@contract/documents';
 import type { PaymentStatus } from '@contract/records';
 
+import { compareStrings } from './compareStrings';
 import { buildSaleSearchText } from './saleSearch';
 
 export const STATUS_LABELS: Record<PaymentStatus, string> = {
@@ -22,23 +23,18 @@ export function summarizeSale(sale: Sale) {
     customerId: sale.customerId,
     total: sale.total,
     paymentStatus: sale.paymentStatus,
-    lineCount: sale.lines.length,
+    productCount: new Set(sale.lines.map((line) => line.productId)).size,
     searchText: buildSaleSearchText(sale),
   };
-}
-
-function compareDescending(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? 1 : -1;
 }
 
 /** Orders equal times by number. Comparing lengths first puts "S-10" above "S-9". */
 export function sortNewestFirst(sales: readonly Sale[]): Sale[] {
   return [...sales].sort(
     (left, right) =>
-      compareDescending(left.createdAt, right.createdAt) ||
+      compareStrings(right.createdAt, left.createdAt) ||
       right.number.length - left.number.length ||
-      compareDescending(left.number, right.number),
+      compareStrings(right.number, left.number),
   );
 }
 

@@ -6,7 +6,7 @@ import type { Product } from '@contract/documents';
 import type { Decimal } from '@contract/fields';
 
 import { formatQuantity } from './numberFormat';
-import { getPercent } from './percent';
+import { getProfitMargin } from './reportRatios';
 
 const FAST_SELLING_COUNT = 20;
 
@@ -20,7 +20,7 @@ export function getStockStatus(product: Product): StockStatus {
 
 /** Returns the profit as a percentage of `price`, or null when `price` is not positive. */
 export function getMarginPercent({ price, cost }: Product): Decimal | null {
-  return isPositive(price) ? getPercent(subtractDecimals(price, cost), price) : null;
+  return getProfitMargin({ revenue: price, profit: subtractDecimals(price, cost) });
 }
 
 /** Returns the cost of the units on hand. A negative `stock` has none, so its value is 0. */

@@ -2,6 +2,7 @@ import type { BranchCache } from '@/cache/branchCache';
 import { deriveFromCollection, readCollection } from '@/cache/reading';
 import { matchesAlertFilter } from '@/domain/alertFilter';
 import { getLoggedIds, type AlertLog } from '@/domain/alertLog';
+import { compareStrings } from '@/domain/compareStrings';
 import { formatRelativeDate } from '@/domain/dateFormat';
 import type { Settings } from '@/domain/settings';
 import { startTimeSlice } from '@/lib/timeSlice';
@@ -41,8 +42,7 @@ const latestGroupings = new WeakMap<
 >();
 
 function compareNewestFirst(left: AlertEvent, right: AlertEvent): number {
-  if (left.createdAt < right.createdAt) return 1;
-  return left.createdAt === right.createdAt ? 0 : -1;
+  return compareStrings(right.createdAt, left.createdAt);
 }
 
 /** Resolves with every cached alert of a branch, newest first. */

@@ -1,4 +1,5 @@
 import { deriveFromCollection, deriveFromPartition, listPartitionKeys } from '@/cache/reading';
+import { compareStrings } from '@/domain/compareStrings';
 import { needsReorder } from '@/domain/reorder';
 import { normalizeText } from '@/domain/search';
 import { startTimeSlice } from '@/lib/timeSlice';
@@ -18,11 +19,6 @@ function createEntry(product: Product): CatalogEntry {
   return { product, searchText, needsReorder: needsReorder(product) };
 }
 
-function compareByName(left: CatalogEntry, right: CatalogEntry): number {
-  if (left.searchText < right.searchText) return -1;
-  return left.searchText === right.searchText ? 0 : 1;
-}
-
 function mergeSortedEntries(left: CatalogEntry[], right: CatalogEntry[]): CatalogEntry[] {
   const merged: CatalogEntry[] = [];
   let rightIndex = 0;
@@ -38,7 +34,9 @@ function mergeSortedEntries(left: CatalogEntry[], right: CatalogEntry[]): Catalo
 }
 
 const loadSortedPartition = deriveFromPartition('products', (products) =>
-  products.map(createEntry).sort(compareByName),
+  products
+    .map(createEntry)
+    .sort((left, right) => compareStrings(left.searchText, right.searchText)),
 );
 
 /** Resolves with every product, sorted by name. It merges in pairs, because `sort` cannot yield. */

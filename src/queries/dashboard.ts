@@ -1,7 +1,7 @@
 import type { BranchCache } from '@/cache/branchCache';
 import { deriveFromCollection, findRecord, readCollection } from '@/cache/reading';
+import { isDebtor } from '@/domain/dues';
 import { SNAPSHOT_ID } from '@contract/collections';
-import { isPositive } from '@contract/decimal';
 import type { DashboardSnapshot } from '@contract/documents';
 
 import type { CacheQuery } from './cacheQuery';
@@ -16,11 +16,10 @@ export const snapshotQuery: CacheQuery<undefined, DashboardSnapshot | null> = {
   load: readSnapshot,
 };
 
-/** Counts the customers whose balance is positive. */
 export const debtorCountQuery: CacheQuery<undefined, number> = {
   collections: ['parties'],
   load: deriveFromCollection('parties', async (cache) => {
     const parties = await readCollection(cache, 'parties');
-    return parties.filter(({ kind, balance }) => kind === 'customer' && isPositive(balance)).length;
+    return parties.filter(isDebtor).length;
   }),
 };

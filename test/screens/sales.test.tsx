@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import Papa from 'papaparse';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { formatDate } from '@/domain/dateFormat';
 import { addDays, getBusinessDate } from '@contract/businessDate';
@@ -104,6 +104,13 @@ describe('Sales', () => {
 
     expect(await screen.findByText(/^01:30/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: formatDate(getPastDate(5)) })).toBeOnTheScreen();
+  });
+
+  it('counts the distinct products of a sale', async () => {
+    const line = { ...buildSale().lines[0], qty: '12' };
+    await renderSyncedApp('/sales', { sales: [buildSale({ lines: [line, line] })] });
+
+    expect(await screen.findByText('· 1 product')).toBeOnTheScreen();
   });
 
   it('loads older days while scrolling', async () => {

@@ -4,7 +4,6 @@ import { formatQuantity } from '@/domain/numberFormat';
 import { SPACING } from '@/theme/layout';
 import type { Decimal } from '@contract/fields';
 
-import { Amount } from '../Amount';
 import { useMoneyFormat } from '../FormatProvider';
 import { ProgressBar } from '../ProgressBar';
 import { SplitRow } from '../SplitRow';
@@ -14,11 +13,10 @@ import { Typography } from '../Typography';
 interface RankedBarsProps {
   /** In display order. */
   items: readonly { label: string; value: Decimal; onPress?: () => void }[];
-  valueType?: 'quantity' | 'money';
 }
 
 /** Horizontal bars below their labels. In the library's layout, long labels shrink the plot. */
-export function RankedBars({ items, valueType = 'quantity' }: RankedBarsProps) {
+export function RankedBars({ items }: RankedBarsProps) {
   const { locale } = useMoneyFormat();
   const maxValue = Math.max(0, ...items.map(({ value }) => Number(value)));
   return (
@@ -28,13 +26,9 @@ export function RankedBars({ items, valueType = 'quantity' }: RankedBarsProps) {
           <>
             <SplitRow>
               <Typography style={styles.label}>{label}</Typography>
-              {valueType === 'money' ? (
-                <Amount variant="mono" tone="textMuted" value={value} />
-              ) : (
-                <Typography variant="mono" tone="textMuted">
-                  {formatQuantity(value, locale)}
-                </Typography>
-              )}
+              <Typography variant="mono" tone="textMuted">
+                {formatQuantity(value, locale)}
+              </Typography>
             </SplitRow>
             <ProgressBar fraction={Number(value) / maxValue} height={6} />
           </>

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
+import { getBalanceStatus } from '@/domain/dues';
 import { formatMoney, type MoneyFormat } from '@/domain/numberFormat';
 import { getCustomerLabel } from '@/domain/saleSummary';
-import { isPositive, isZero, subtractDecimals } from '@contract/decimal';
+import { subtractDecimals } from '@contract/decimal';
 import type { Party } from '@contract/documents';
 
 import { useMoneyFormat } from '../FormatProvider';
@@ -16,11 +17,13 @@ interface CustomerCardProps {
   customer: Party | null;
 }
 
-function describeBalance({ kind, balance }: Party, format: MoneyFormat): string {
+function describeBalance(party: Party, format: MoneyFormat): string {
+  const { kind, balance } = party;
   // A supplier's balance has the opposite meaning, and its ledger explains it.
   if (kind === 'supplier') return 'Supplier account';
-  if (isZero(balance)) return 'Owes nothing';
-  if (isPositive(balance)) return `Owes ${formatMoney(balance, format)} in total`;
+  const status = getBalanceStatus(party);
+  if (status === 'settled') return 'Owes nothing';
+  if (status === 'owed') return `Owes ${formatMoney(balance, format)} in total`;
   return `${formatMoney(subtractDecimals('0', balance), format)} in credit`;
 }
 

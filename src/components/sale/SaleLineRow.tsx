@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { formatQuantity, formatUnitPrice } from '@/domain/numberFormat';
+import { formatUnitPrice } from '@/domain/numberFormat';
+import { formatWithUnit } from '@/domain/stock';
 import type { SaleLine } from '@contract/documents';
 
 import { Amount } from '../Amount';
@@ -14,9 +15,9 @@ interface SaleLineRowProps extends SegmentPosition {
   unit?: string;
 }
 
-export function SaleLineRow({ line, unit, ...position }: SaleLineRowProps) {
+export function SaleLineRow({ line, unit = '', ...position }: SaleLineRowProps) {
   const format = useMoneyFormat();
-  const quantity = formatQuantity(line.qty, format.locale) + (unit ? ` ${unit}` : '');
+  const quantity = formatWithUnit(line.qty, unit, format.locale);
   return (
     <CardSegment {...position}>
       <ListRow

@@ -19,7 +19,7 @@ export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerNam
   const details = [
     `${formatTime(sale.createdAt, timeZone)} ·`,
     getCustomerLabel(sale.customerId, customerName),
-    `· ${formatCount(sale.lineCount, 'item', locale)}`,
+    `· ${formatCount(sale.productCount, 'product', locale)}`,
   ];
   // Separate texts keep a long name to one line, and a right-to-left name from reordering the rest.
   const subtitle = (

@@ -8,13 +8,16 @@ import type { IsoDate } from '@contract/fields';
 
 /** Loads the sales that match `filter`, one page ahead of the oldest day that was on screen. */
 export function useSaleList(filter: SaleFilter) {
-  const [viewed, setViewed] = useState<{ filter: SaleFilter; date: IsoDate } | null>(null);
-  if (viewed && !isEqual(viewed.filter, filter)) setViewed(null);
-  const result = useCacheQuery(saleListQuery, { filter, oldestViewedDate: viewed?.date ?? null });
+  const [pageCursor, setPageCursor] = useState<{ filter: SaleFilter; date: IsoDate } | null>(null);
+  if (pageCursor && !isEqual(pageCursor.filter, filter)) setPageCursor(null);
+  const result = useCacheQuery(saleListQuery, {
+    filter,
+    oldestViewedDate: pageCursor?.date ?? null,
+  });
 
   function markDateViewed(date: IsoDate) {
-    if (result.status !== 'ready' || (viewed && viewed.date <= date)) return;
-    setViewed({ filter: result.data.filter, date });
+    if (result.status !== 'ready' || (pageCursor && pageCursor.date <= date)) return;
+    setPageCursor({ filter: result.data.filter, date });
   }
 
   return { result, markDateViewed };
