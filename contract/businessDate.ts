@@ -15,6 +15,11 @@ export function getBusinessDate(time: Instant | number, calendar: BusinessCalend
   return localTime.hour() < calendar.dayStartHour ? addDays(date, -1) : date;
 }
 
+/** Returns the date on the store's wall clock, which is the one to show beside a time of day. */
+export function getCalendarDate(time: Instant | number, timeZone: string): IsoDate {
+  return getBusinessDate(time, { timeZone, dayStartHour: 0 });
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return moment.utc(new Date(date)).add(dayCount, 'days').format(DATE_FORMAT);
 }

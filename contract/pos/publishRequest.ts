@@ -4,7 +4,12 @@ import type { BranchProfile } from '../branch';
 import { COLLECTION_NAMES, type CollectionName } from '../collections';
 import { idSchema } from '../fields';
 import { createRecordSchemas } from '../records';
-import { createPosDatetimeSchema, posDecimalSchema } from './fields';
+import {
+  createPosDateSchema,
+  createPosDatetimeSchema,
+  createPosPointDateSchema,
+  posDecimalSchema,
+} from './fields';
 
 /** The limit on the records and deletions of one request. */
 export const MAX_CHANGE_COUNT = 500;
@@ -16,16 +21,33 @@ export function createPublishRequestSchema({ timeZone }: Pick<BranchProfile, 'ti
     datetime: createPosDatetimeSchema(timeZone),
   });
   const owner = { branchId: z.string().nullish() };
+  const date = createPosDateSchema(timeZone);
+  const pointSchema = records.reports.shape.series.element.extend({
+    date: createPosPointDateSchema(timeZone),
+  });
+  const reportSchema = records.reports
+    .extend({ ...owner, series: z.array(pointSchema) })
+    .transform(({ series, ...report }) => {
+      // A single point at midnight is the total of its day, not of its first hour.
+      const isHourly =
+        report.period === 'today' && (series.length > 1 || !series[0]?.date.isMidnight);
+      const points = series.map(({ date: readings, ...amounts }) => ({
+        date: isHourly && readings.instant ? readings.instant : readings.date,
+        ...amounts,
+      }));
+      return { ...report, series: points };
+    });
+
   return z.strictObject({
     isBackfill: z.boolean().nullish().describe('A history upload, which derives no alerts.'),
-    snapshot: records.snapshot.extend(owner).nullish(),
+    snapshot: records.snapshot.extend({ ...owner, date }).nullish(),
     sales: z.array(records.sales.extend(owner)).nullish(),
     products: z.array(records.products.extend(owner)).nullish(),
     accounts: z.array(records.accounts.extend(owner)).nullish(),
-    cashflow: z.array(records.cashflow.extend(owner)).nullish(),
+    cashflow: z.array(records.cashflow.extend({ ...owner, date })).nullish(),
     parties: z.array(records.parties.extend(owner)).nullish(),
     ledger: z.array(records.ledger.extend(owner)).nullish(),
-    reports: z.array(records.reports.extend(owner)).nullish(),
+    reports: z.array(reportSchema).nullish(),
     alerts: z.array(records.alerts.extend(owner)).nullish(),
     deletedIds: z
       .partialRecord(z.enum(COLLECTION_NAMES).exclude(['snapshot']), z.array(idSchema).nullish())

@@ -64,6 +64,15 @@ it('ignores a point that is years before the others', () => {
   expect(computeTimeline('d7', { '1970-01-01': '5', '2027-01-08': '5' }).points).toHaveLength(7);
 });
 
+it.each([
+  ['d7', '2028-01-08'],
+  ['month', '2027-01-31'],
+])('drops the point of %s on %s, after the day of publication', (period, date) => {
+  const { points } = computeTimeline(period, { '2027-01-08': '5', [date]: '0' });
+
+  expect(points.at(-1)).toMatchObject({ date: '2027-01-08', revenue: '5' });
+});
+
 it("sums the datetimes of a longer period by the store's day", () => {
   const timeline = computeTimeline(
     'd7',

@@ -62,18 +62,24 @@ function getHourlyPoints(points: ReportPoint[], timeZone: string): ReportPoint[]
 
 /**
  * Infers the days that `report` covers, because it has no date field. It ends on the desktop's day
- * at publication, unless its series reaches outside the period that ends on that day.
+ * at publication, unless its series reaches outside the period that ends on that day. Points after
+ * the day of publication are padding or misdated, and are dropped.
  */
 export function getReportTimeline(
-  { period, series, updatedAt }: Pick<ReportSummary, 'period' | 'series' | 'updatedAt'>,
+  {
+    period,
+    series: publishedSeries,
+    updatedAt,
+  }: Pick<ReportSummary, 'period' | 'series' | 'updatedAt'>,
   calendar: BusinessCalendar,
   snapshotDate?: IsoDate,
 ): ReportTimeline {
   const receivedDate = getBusinessDate(updatedAt, calendar);
   const desktopDate = snapshotDate && snapshotDate < receivedDate ? snapshotDate : receivedDate;
-  const dailyPoints = series.map((point) =>
-    hasTime(point) ? { ...point, date: getBusinessDate(point.date, calendar) } : point,
-  );
+  const getPointDate = (point: ReportPoint) =>
+    hasTime(point) ? getBusinessDate(point.date, calendar) : point.date;
+  const series = publishedSeries.filter((point) => getPointDate(point) <= receivedDate);
+  const dailyPoints = series.map((point) => ({ ...point, date: getPointDate(point) }));
   const pointDates = dailyPoints.map(({ date }) => date).sort();
   const lastDate = pointDates.at(-1) ?? desktopDate;
   // Without this limit, a null date such as 1970-01-01 would add thousands of zero days.

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProduct, buildReport } from '../fakes/recordBuilders';
-import { pressButton, pressTab, pullToRefresh, renderSyncedApp } from '../support/renderApp';
+import {
+  pressButton,
+  pressTab,
+  pullToRefresh,
+  renderApp,
+  renderSyncedApp,
+} from '../support/renderApp';
+import { createSyncedPhone } from '../support/testPhone';
 
 const buildPoint = (date, revenue) => ({ date, revenue, profit: '0' });
 
@@ -69,6 +76,18 @@ it('says when a report is from an earlier day', async () => {
   await renderReport({ series: [buildPoint('2027-03-07', '1000')] });
 
   expect(await screen.findByText(/This report is from Sun 7 Mar/)).toBeOnTheScreen();
+});
+
+it('dates an unchanged empty report by its latest publication', async () => {
+  const now = Date.now();
+  Date.now.mockReturnValue(now - 86_400_000);
+  const { pos, services } = await createSyncedPhone({ reports: [buildReport({ series: [] })] });
+  Date.now.mockReturnValue(now);
+  pos.publish({ reports: [buildReport({ series: [] })] });
+
+  await renderApp(services, '/reports?period=today');
+
+  expect(await screen.findByRole('heading', { name: 'Mon 8 Mar' })).toBeOnTheScreen();
 });
 
 it("charts today by the store's hours", async () => {

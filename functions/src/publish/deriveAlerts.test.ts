@@ -53,7 +53,8 @@ describe('dues', () => {
     ['customer', [-5, 60, 80, 20], [{ type: 'dueOpened' }]],
     ['customer', [60, 0], [{ type: 'dueOpened' }, { type: 'dueSettled', refId: 'party-1' }]],
     ['customer', [60, -5, 0], [{ type: 'dueOpened' }, { type: 'dueSettled' }]],
-    ['customer', [0], []],
+    ['customer', [100, 0.004], [{ type: 'dueOpened' }, { type: 'dueSettled' }]],
+    ['customer', [0, 0.004], []],
     ['supplier', [60, 0], []],
   ])('follows the %s balances %j', (kind, balances, expected) => {
     for (const balance of balances) pos.publish({ parties: [buildParty({ kind, balance })] });

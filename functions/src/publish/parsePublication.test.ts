@@ -7,8 +7,8 @@ import {
 } from '../../../test/fakes/recordBuilders';
 import { parsePublication } from './parsePublication';
 
-const parseChanges = (body) =>
-  parsePublication(body, { id: 'harbor', timeZone: 'America/New_York' }).changes;
+const parseChanges = (body, timeZone = 'America/New_York') =>
+  parsePublication(body, { id: 'harbor', timeZone }).changes;
 
 function getError(body) {
   try {
@@ -48,6 +48,37 @@ it('accepts a date or a datetime in a report series', () => {
   expect(record.series.map(({ date }) => date)).toEqual(['2027-01-08', '2027-01-08T14:00:00.000Z']);
 });
 
+describe.each([
+  ['2027-03-08 00:00:00', 'America/New_York'],
+  ['2027-03-08T00:00:00Z', 'America/New_York'],
+  ['2027-03-08T00:00:00.0000000+09:00', 'America/New_York'],
+  ['2027-03-07T23:00:00.000Z', 'Europe/Berlin'],
+])('the midnight %s in %s', (date, timeZone) => {
+  it.each(['today', 'd7'])('is 8 March as the daily point of %s', (period) => {
+    const reports = [buildReport({ period, series: [{ date, revenue: 1, profit: 1 }] })];
+    expect(parseChanges({ reports }, timeZone)[0].record.series[0].date).toBe('2027-03-08');
+  });
+
+  it('is 8 March in the snapshot and the cash flow', () => {
+    const body = { snapshot: buildSnapshot({ date }), cashflow: [buildCashFlowDay({ date })] };
+    const dates = parseChanges(body, timeZone).map(({ record }) => record.date);
+    expect(dates).toEqual(['2027-03-08', '2027-03-08']);
+  });
+});
+
+it.each([
+  ['today', ['2027-03-08T05:00:00.000Z', '2027-03-08T06:00:00.000Z']],
+  ['month', ['2027-03-08', '2027-03-08']],
+])('stores the points of %s at 00:00 and 01:00 as %j', (period, expected) => {
+  const series = ['00:00', '01:00'].map((time) => ({
+    date: `2027-03-08 ${time}`,
+    revenue: 1,
+    profit: 1,
+  }));
+  const [{ record }] = parseChanges({ reports: [buildReport({ period, series })] });
+  expect(record.series.map(({ date }) => date)).toEqual(expected);
+});
+
 it('replaces a lone surrogate in text', () => {
   const [{ record }] = parseChanges({ products: [buildProduct({ name: 'Tea \ud83c' })] });
   expect(record.name).toBe('Tea \ufffd');
@@ -62,6 +93,16 @@ it.each([
     'every invalid field',
     { sales: [buildSale({ tax: '1,5' }), buildSale({ paid: null })] },
     ['sales[0].tax', 'sales[1].paid'],
+  ],
+  [
+    'a date with a time of day',
+    { snapshot: buildSnapshot({ date: '2027-03-08 01:30' }) },
+    ['snapshot.date'],
+  ],
+  [
+    'a date that does not exist',
+    { cashflow: [buildCashFlowDay({ date: '2027-02-30' })] },
+    ['cashflow[0].date'],
   ],
   ['an unknown top-level key', { sale: [] }, ['sale']],
   [

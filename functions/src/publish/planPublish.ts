@@ -1,8 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
 
 import type { BranchDocument } from '@contract/branch';
+import { getBusinessDate } from '@contract/businessDate';
 import type { CollectionName } from '@contract/collections';
 import type { Instant } from '@contract/fields';
+import { roundsToZero } from '@contract/minorUnit';
 import type { PublishResponse } from '@contract/pos/responses';
 
 import { getNextUpdatedAt } from '../branchDocument';
@@ -35,7 +37,9 @@ export function planPublish(
   const { branch, time } = context;
   const updatedAt = getNextUpdatedAt(branch, time);
 
-  const retainedChanges = changes.filter((change) => !isSkipped(change, context));
+  const retainedChanges = changes
+    .filter((change) => !isSkipped(change, context))
+    .map((change) => clearResidualBalance(change, branch.currency));
   const recordWrites = planRecordWrites(retainedChanges, context, updatedAt);
   const alerts = isBackfill ? [] : deriveAlerts(retainedChanges, context, updatedAt);
   const writes = recordWrites.concat(
@@ -70,6 +74,13 @@ function isSkipped(change: Change, context: PublishContext): boolean {
   return change.collection === 'ledger' && change.record.date < cutoff;
 }
 
+/** Stores a balance that rounds to zero as 0, so that alerts, lists and reminders agree on it. */
+function clearResidualBalance(change: Change, currency: string): Change {
+  if (change.collection !== 'parties' || !change.record) return change;
+  if (!roundsToZero(change.record.balance, currency)) return change;
+  return { ...change, record: { ...change.record, balance: '0' } };
+}
+
 function planRecordWrites(changes: Change[], context: PublishContext, updatedAt: Instant): Write[] {
   return changes.flatMap((change, index) => {
     const { collection, id, record } = change;
@@ -82,7 +93,13 @@ function planRecordWrites(changes: Change[], context: PublishContext, updatedAt:
     };
     const previous = getPreviousRecord<CollectionName>(change, context);
     const isUnchanged = previous ? hasSameContent(previous, data) : !record;
-    return isUnchanged ? [] : [{ collection, data }];
+    // A report has no date field, so phones take its day from `updatedAt`.
+    const isReportOfNewDay =
+      collection === 'reports' &&
+      previous !== undefined &&
+      getBusinessDate(previous.updatedAt, context.branch) <
+        getBusinessDate(updatedAt, context.branch);
+    return isUnchanged && !isReportOfNewDay ? [] : [{ collection, data }];
   });
 }
 
