@@ -7,7 +7,7 @@ import type { Sale } from '@contract/documents';
 import { getBalanceDue } from './salePayment';
 import type { CustomerIndex } from './saleSearch';
 import { getCustomerLabel, STATUS_LABELS } from './saleSummary';
-import { getNetTotal } from './saleTotals';
+import { getNetTax, getNetTotal } from './saleTotals';
 
 interface CsvContext extends Pick<BranchProfile, 'currency' | 'timeZone'> {
   customers: CustomerIndex;
@@ -17,18 +17,21 @@ const NEWLINE = '\r\n';
 
 /** A spreadsheet shows such an integer exactly as it is written. */
 const SHORT_INTEGER = /^[1-9]\d{0,10}$/;
-/** Text that a spreadsheet converts to a formula, a number or date, a named month, or a boolean. */
+/** Text that a spreadsheet converts to a formula, a number, a date, a boolean or an error value. */
 const CONVERTED_PATTERNS = [
   /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/,
   /^[\s($€£¥.,]*\d[\d\s.,:/%)e+-]*([ap]m)?$/i,
-  /^(\d+[\s/-])?(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)[\d\s/-]*$/i,
-  /^(true|false)$/i,
+  /^(?=.*\d)[\d\s.,/-]*(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)[\d\s.,:/-]*$/i,
+  /^\s*(true|false|#n\/a|#[a-z/0]+[!?])\s*$/i,
 ];
+/** A spreadsheet that splits at semicolons or tabs ignores quotes that follow a comma. */
+const SEPARATOR_BEFORE_FORMULA = /[;\t\r\n](?=[ "]*[=+\-@＝＋－＠])/g;
 
 /** Papa's `escapeFormulae` applies to every column, so it would turn negative amounts into text. */
 function escapeText(text: string): string {
   const isConverted = CONVERTED_PATTERNS.some((pattern) => pattern.test(text));
-  return isConverted && !SHORT_INTEGER.test(text) ? `'${text}` : text;
+  const escapedText = text.replace(SEPARATOR_BEFORE_FORMULA, "$&'");
+  return isConverted && !SHORT_INTEGER.test(text) ? `'${escapedText}` : escapedText;
 }
 
 const COLUMNS: Record<string, (sale: Sale, context: CsvContext) => string> = {
@@ -45,11 +48,14 @@ const COLUMNS: Record<string, (sale: Sale, context: CsvContext) => string> = {
   Total: (sale) => sale.total,
   Paid: (sale) => sale.paid,
   'Balance due': getBalanceDue,
+  'Tax after refunds': getNetTax,
   'Total after refunds': getNetTotal,
 };
 
-function formatRows(rows: string[][]): string {
-  return Papa.unparse(rows, { newline: NEWLINE }) + NEWLINE;
+const QUOTES_BY_COLUMN = Object.keys(COLUMNS).map((name) => ['Number', 'Customer'].includes(name));
+
+function formatRows(rows: string[][], quotes: boolean[] = []): string {
+  return Papa.unparse(rows, { newline: NEWLINE, quotes }) + NEWLINE;
 }
 
 /** Starts with the byte order mark, without which Excel does not read the file as UTF-8. */
@@ -59,5 +65,6 @@ export function formatCsvHeader(): string {
 
 export function formatCsvRows(sales: readonly Sale[], context: CsvContext): string {
   const cellGetters = Object.values(COLUMNS);
-  return formatRows(sales.map((sale) => cellGetters.map((getCell) => getCell(sale, context))));
+  const rows = sales.map((sale) => cellGetters.map((getCell) => getCell(sale, context)));
+  return formatRows(rows, QUOTES_BY_COLUMN);
 }

@@ -4,9 +4,17 @@ import type { Decimal } from '@contract/fields';
 
 type SaleAmount = Pick<Sale, 'total' | 'paymentStatus'>;
 
+function isReversed({ total, paymentStatus }: SaleAmount): boolean {
+  return paymentStatus === 'refunded' && isPositive(total);
+}
+
 /** Returns what `sale` adds to a sum: a return is negative, and a sale marked `refunded` is 0. */
-export function getNetTotal({ total, paymentStatus }: SaleAmount): Decimal {
-  return paymentStatus === 'refunded' && isPositive(total) ? '0' : total;
+export function getNetTotal(sale: SaleAmount): Decimal {
+  return isReversed(sale) ? '0' : sale.total;
+}
+
+export function getNetTax(sale: Sale): Decimal {
+  return isReversed(sale) ? '0' : sale.tax;
 }
 
 export function sumSales(sales: readonly SaleAmount[]): Decimal {
