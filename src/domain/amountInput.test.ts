@@ -23,6 +23,9 @@ it.each([
   ['￥５０，０００', 'ja-JP', 'JPY', '50000'],
   ['1500.00', 'en-US', 'JPY', '1500'],
   ['1.235', 'en-US', 'KWD', '1.235'],
+  ['150,500', 'fr-TN', 'TND', '150.5'],
+  ['150.500', 'de-DE', 'KWD', '150500'],
+  ['150.500', 'fr-FR', 'EUR', '150500'],
 ])('parses "%s" in %s and %s as %s', (text, locale, currency, amount) => {
   expect(parseAmountInput(text, { locale, currency })).toEqual({ amount });
 });
@@ -33,6 +36,9 @@ it.each([
   ['(500)', 'en-US', 'USD', 'cannot be negative'],
   ['1.000', 'en-US', 'USD', 'could mean 1 or 1000'],
   ['1,250', 'de-DE', 'EUR', 'could mean 1,25 or 1250'],
+  ['150.500', 'fr-TN', 'TND', 'could mean 150,5 or 150500'],
+  ['150.500', 'fr-FR', 'KWD', 'could mean 150,5 or 150500'],
+  ['150,500', 'de-CH', 'KWD', 'could mean 150.5 or 150500'],
   ['50.000', 'en-US', 'JPY', 'could mean 50 or 50000'],
   ['0.125', 'en-US', 'USD', 'USD amounts have at most 2 decimal places'],
   ['10.5', 'en-US', 'JPY', 'JPY amounts have no decimal places'],
@@ -58,6 +64,8 @@ describe.each([
   ['ar-KW', 'KWD'],
   ['bn-BD', 'BDT'],
   ['he-IL', 'ILS'],
+  ['my-MM', 'USD'],
+  ['dz-BT', 'BTN'],
 ])('in %s and %s', (locale, currency) => {
   const format = { locale, currency };
   const amount = '1234567.5';

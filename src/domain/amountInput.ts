@@ -41,6 +41,11 @@ function parseNumber(text: string, decimalSeparator: string) {
   return { value, fractionDigitCount: fraction.length };
 }
 
+/** Returns true when `locale` groups digits with a point or a comma, not a space or an apostrophe. */
+function hasPunctuatedGroups(locale: string): boolean {
+  return /[.,]/.test(formatQuantity('1000000', locale));
+}
+
 /** Parses a typed or pasted amount of 0 or more. `error` is a message for the user. */
 export function parseAmountInput(
   input: string,
@@ -57,10 +62,10 @@ export function parseAmountInput(
   }
 
   const hasDecimalComma = formatQuantity('0.5', locale).includes(',');
-  const localNumber = parseNumber(text, hasDecimalComma ? ',' : '.');
+  const localeResult = parseNumber(text, hasDecimalComma ? ',' : '.');
   // Some keypads offer only the separator of another locale.
-  const foreignNumber = parseNumber(text, hasDecimalComma ? '.' : ',');
-  const number = localNumber ?? foreignNumber;
+  const fallbackResult = parseNumber(text, hasDecimalComma ? '.' : ',');
+  const number = localeResult ?? fallbackResult;
   if (!number) {
     return { error: `Check the separators. Write it like ${formatQuantity('12500', locale)}.` };
   }
@@ -69,14 +74,22 @@ export function parseAmountInput(
     style: 'currency',
     currency,
   }).resolvedOptions();
-  const { value, fractionDigitCount } = number;
-  if (fractionDigitCount > maximumFractionDigits && foreignNumber?.value.gt(value)) {
-    const decimalText = formatQuantity(value.toFixed(), locale);
-    const integerText = foreignNumber.value.toFixed();
-    return {
-      error: `This could mean ${decimalText} or ${integerText}. Leave out the thousands separator.`,
-    };
+  if (localeResult && fallbackResult && !localeResult.value.eq(fallbackResult.value)) {
+    const [decimalResult, integerResult] = localeResult.value.lt(fallbackResult.value)
+      ? [localeResult, fallbackResult]
+      : [fallbackResult, localeResult];
+    const fitsCurrency = decimalResult.fractionDigitCount <= maximumFractionDigits;
+    const isAmbiguous =
+      decimalResult === localeResult ? !fitsCurrency : fitsCurrency && !hasPunctuatedGroups(locale);
+    if (isAmbiguous) {
+      const decimalText = formatQuantity(decimalResult.value.toFixed(), locale);
+      const integerText = integerResult.value.toFixed();
+      return {
+        error: `This could mean ${decimalText} or ${integerText}. Leave out the thousands separator.`,
+      };
+    }
   }
+  const { value } = number;
   if (!value.round(maximumFractionDigits).eq(value)) {
     const limit = maximumFractionDigits === 0 ? 'no' : `at most ${maximumFractionDigits}`;
     return { error: `${currency} amounts have ${limit} decimal places.` };
