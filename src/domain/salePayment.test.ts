@@ -13,6 +13,10 @@ it.each([
 it.each([
   ['18.40', '20', 'paid', { label: 'Change', amount: '1.6' }],
   ['-15', '0', 'unpaid', { label: 'Credit to customer', amount: '15' }],
+  ['-15', '-5', 'partial', { label: 'Credit to customer', amount: '10' }],
+  ['-15', '5', 'partial', { label: 'Credit to customer', amount: '10' }],
+  ['-15', '15', 'paid', null],
+  ['-15', '0', 'paid', null],
   ['-15', '0', 'refunded', null],
   ['100', '100', 'paid', null],
 ])('total %s, paid %s and status %s have the excess %j', (total, paid, paymentStatus, expected) => {

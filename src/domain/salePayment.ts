@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { isNegative, isPositive, subtractDecimals } from '@contract/decimal';
 import type { Sale } from '@contract/documents';
 import type { Decimal } from '@contract/fields';
@@ -10,10 +12,14 @@ export function getBalanceDue({ total, paid, paymentStatus }: SalePayment): Deci
   return paymentStatus !== 'refunded' && isPositive(balance) ? balance : '0';
 }
 
-/** Returns paid − total when positive: change, or the part of a return that is not paid out. */
+/** Returns the change of a sale, or the part of an unpaid or partial return that is not paid out. */
 export function getExcessPayment({ total, paid, paymentStatus }: SalePayment) {
-  const amount = subtractDecimals(paid, total);
-  if (!isPositive(amount)) return null;
-  if (!isNegative(total)) return { label: 'Change', amount };
-  return paymentStatus === 'refunded' ? null : { label: 'Credit to customer', amount };
+  if (!isNegative(total)) {
+    const amount = subtractDecimals(paid, total);
+    return isPositive(amount) ? { label: 'Change', amount } : null;
+  }
+  if (paymentStatus !== 'unpaid' && paymentStatus !== 'partial') return null;
+  // A POS can write the payout with either sign.
+  const amount = new Big(total).abs().minus(new Big(paid).abs()).toFixed();
+  return isPositive(amount) ? { label: 'Credit to customer', amount } : null;
 }
