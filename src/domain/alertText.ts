@@ -2,7 +2,8 @@ import { isPositive } from '@contract/decimal';
 import type { AlertEvent } from '@contract/documents';
 import type { AlertType } from '@contract/records';
 
-import { formatMoney, formatQuantity, type MoneyFormat } from './numberFormat';
+import { formatMoney, type MoneyFormat } from './numberFormat';
+import { formatWithUnit } from './stock';
 
 export const ALERT_TYPE_LABELS: Record<AlertType, string> = {
   lowStock: 'Low stock',
@@ -17,11 +18,12 @@ export function describeAlert(
   format: MoneyFormat,
 ): { title: string; detail: string } {
   const label = ALERT_TYPE_LABELS[type];
-  if (subject && type === 'dueSettled') return { title: `${subject} paid in full`, detail: label };
+  if (subject && type === 'dueSettled')
+    return { title: `${subject} settled their balance`, detail: label };
   if (!subject || amount === null) return { title: title.trim() || label, detail: label };
 
   if (type === 'lowStock') {
-    const stock = `${formatQuantity(amount, format.locale)} ${unit}`.trim();
+    const stock = formatWithUnit(amount, unit, format.locale);
     const status = isPositive(amount) ? 'low' : 'out of stock';
     return { title: `${subject} is ${status}`, detail: `${stock} left` };
   }

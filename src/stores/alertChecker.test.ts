@@ -81,7 +81,10 @@ describe('content', () => {
       await publishRecords(pos, { parties: [buildParty({ balance })] });
     }
 
-    expect(getTitles(services)).toEqual(['Corner Cafe owes $212.40', 'Corner Cafe paid in full']);
+    expect(getTitles(services)).toEqual([
+      'Corner Cafe owes $212.40',
+      'Corner Cafe settled their balance',
+    ]);
   });
 
   it.each([
