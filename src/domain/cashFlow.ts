@@ -1,4 +1,4 @@
-import { addDays, getBusinessDate } from '@contract/businessDate';
+import { addDays, getCalendarDate } from '@contract/businessDate';
 import { subtractDecimals, sumDecimals } from '@contract/decimal';
 import type { CashFlowDay } from '@contract/documents';
 import type { Decimal, IsoDate } from '@contract/fields';
@@ -23,7 +23,7 @@ function findEndDate(records: readonly CashFlowDay[], timeZone: string): IsoDate
     .at(-1);
   if (!lastUpdatedAt) return undefined;
   // A POS can start its cash-flow day at midnight, whatever the branch's `dayStartHour`.
-  const maxDate = getBusinessDate(lastUpdatedAt, { timeZone, dayStartHour: 0 });
+  const maxDate = getCalendarDate(lastUpdatedAt, timeZone);
   const dates = records.map(({ date }) => date).filter((date) => date <= maxDate);
   return dates.sort().at(-1);
 }

@@ -8,6 +8,9 @@ it.each([
   ['2027-03-08', 'Today'],
   ['2027-03-07', 'Yesterday'],
   ['2027-03-06', 'Sat 6 Mar'],
+  ['2026-12-08', 'Tue 8 Dec'],
+  ['2026-12-07', 'Mon 7 Dec 2026'],
+  ['2028-03-01', 'Wed 1 Mar 2028'],
 ])('formats %s relative to 8 March', (date, expected) => {
   expect(formatRelativeDate(date, '2027-03-08')).toBe(expected);
 });

@@ -3,6 +3,8 @@ import moment from 'moment-timezone';
 import { addDays } from '@contract/businessDate';
 import type { Instant, IsoDate } from '@contract/fields';
 
+import { RETENTION_DAY_COUNT } from './retention';
+
 /** Formats the wall-clock time in `timeZone`: "15:31". */
 export function formatTime(time: Instant, timeZone: string): string {
   return moment.tz(new Date(time), timeZone).format('HH:mm');
@@ -24,8 +26,21 @@ export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
   return `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
 }
 
+/** Adds the year to a `date` outside the cached window, which ends on `today`. */
+export function formatRecordDate(date: IsoDate, today: IsoDate, pattern?: string): string {
+  const text = formatDate(date, pattern);
+  const isInWindow = date <= today && date >= addDays(today, -RETENTION_DAY_COUNT);
+  return isInWindow ? text : `${text} ${date.slice(0, 4)}`;
+}
+
 /** Formats `date` as "Today", "Yesterday" or "Fri 8 Jan". `today` is the store's current day. */
 export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   if (date === today) return 'Today';
-  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date);
+  return date === addDays(today, -1) ? 'Yesterday' : formatRecordDate(date, today);
+}
+
+/** Formats `date` for use within a sentence: "today", "yesterday" or "on Fri 8 Jan". */
+export function formatDatePhrase(date: IsoDate, today: IsoDate): string {
+  const text = formatRelativeDate(date, today);
+  return [today, addDays(today, -1)].includes(date) ? text.toLowerCase() : `on ${text}`;
 }

@@ -3,7 +3,7 @@ import { generateReorderText } from '@/domain/reorder';
 import type { InventoryListing } from '@/queries/inventory';
 import { usePairing } from '@/stores/branchHooks';
 import { useSharing } from '@/stores/useSharing';
-import { getBusinessDate } from '@contract/businessDate';
+import { getCalendarDate } from '@contract/businessDate';
 
 import { Button } from '../Button';
 import { useMoneyFormat } from '../FormatProvider';
@@ -17,7 +17,7 @@ export function ShareReorderButton({ listing }: { listing: InventoryListing }) {
   function shareList() {
     const headerLines = [`Reorder list: ${profile.name}`];
     if (lastPublishedAt) {
-      const date = formatDate(getBusinessDate(lastPublishedAt, profile), 'D MMM YYYY');
+      const date = formatDate(getCalendarDate(lastPublishedAt, profile.timeZone), 'D MMM YYYY');
       headerLines.push(`Stock on ${date} at ${formatTime(lastPublishedAt, profile.timeZone)}`);
     }
     if (listing.searchText) headerLines.push(`Products matching “${listing.searchText}”`);

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatRelativeDate, formatTime } from '@/domain/dateFormat';
+import { formatDatePhrase, formatTime } from '@/domain/dateFormat';
 import { formatPercent } from '@/domain/numberFormat';
 import { formatWithUnit, getMarginPercent, getStockValue } from '@/domain/stock';
-import { useBranch, useBusinessToday } from '@/stores/branchHooks';
+import { useBranch } from '@/stores/branchHooks';
 import { SPACING } from '@/theme/layout';
-import { getBusinessDate } from '@contract/businessDate';
+import { getCalendarDate } from '@contract/businessDate';
 import { isNegative } from '@contract/decimal';
 import type { Product } from '@contract/documents';
 
@@ -17,14 +17,15 @@ import { StatCard } from '../StatCard';
 import { StatGrid } from '../StatGrid';
 import { RecordTitle } from '../RecordTitle';
 import { Typography } from '../Typography';
+import { useCalendarToday } from '../sale/useCalendarToday';
 import { StockCard } from './StockCard';
 
 export function ProductDetails({ product }: { product: Product }) {
   const { locale } = useMoneyFormat();
   const { profile } = useBranch();
-  const today = useBusinessToday();
+  const today = useCalendarToday();
   const { name, sku, barcode, unit, isStockTracked, updatedAt } = product;
-  const updateDay = formatRelativeDate(getBusinessDate(updatedAt, profile), today);
+  const updateDay = formatDatePhrase(getCalendarDate(updatedAt, profile.timeZone), today);
 
   return (
     <>
@@ -58,7 +59,7 @@ export function ProductDetails({ product }: { product: Product }) {
         )}
       </ListCard>
       <Typography variant="label" tone="textMuted" align="center">
-        Last change: {updateDay} at {formatTime(updatedAt, profile.timeZone)}
+        Updated {updateDay} at {formatTime(updatedAt, profile.timeZone)}
       </Typography>
     </>
   );

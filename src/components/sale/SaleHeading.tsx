@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 
-import { formatDate, formatTime } from '@/domain/dateFormat';
+import { formatDate, formatRecordDate, formatTime } from '@/domain/dateFormat';
 import { useBranch } from '@/stores/branchHooks';
-import { getBusinessDate } from '@contract/businessDate';
+import { getCalendarDate } from '@contract/businessDate';
 import type { Sale } from '@contract/documents';
 
 import { Amount } from '../Amount';
 import { PaymentStatusChip } from '../sales/PaymentStatusChip';
 import { SectionHeading } from '../SectionHeading';
 import { Typography } from '../Typography';
+import { useCalendarToday } from './useCalendarToday';
 
 export function SaleHeading({ sale }: { sale: Sale }) {
   const { timeZone } = useBranch().profile;
-  const calendarDate = getBusinessDate(sale.createdAt, { timeZone, dayStartHour: 0 });
+  const today = useCalendarToday();
+  const calendarDate = getCalendarDate(sale.createdAt, timeZone);
   return (
     <View>
       <SectionHeading
@@ -21,7 +23,7 @@ export function SaleHeading({ sale }: { sale: Sale }) {
       />
       <Amount value={sale.total} variant="display" />
       <Typography variant="label" weight="medium" tone="textMuted">
-        {formatDate(calendarDate)} · {formatTime(sale.createdAt, timeZone)}
+        {formatRecordDate(calendarDate, today)} · {formatTime(sale.createdAt, timeZone)}
         {calendarDate !== sale.businessDate && ` · counts towards ${formatDate(sale.businessDate)}`}
       </Typography>
     </View>
