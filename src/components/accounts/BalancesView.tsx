@@ -52,4 +52,4 @@ function BalancesContent() {
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({ summary: { gap: SPACING.sm, paddingTop: SPACING.xs } });

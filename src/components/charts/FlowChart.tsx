@@ -24,6 +24,7 @@ export function FlowChart({ inflow, outflow, ...chartProps }: FlowChartProps) {
     outflow: -Number(outflow.values[index] ?? 0),
   }));
   const barEnds = rows.flatMap((row) => [row.inflow, row.outflow, row.inflow + row.outflow]);
+  const labelIndices = [0, Math.floor(rows.length / 2), rows.length - 1];
 
   return (
     <ChartFrame
@@ -36,6 +37,10 @@ export function FlowChart({ inflow, outflow, ...chartProps }: FlowChartProps) {
           data={rows}
           xKey="x"
           mode="stacked"
+          labelStrategy="show"
+          formatXLabel={(value, index) =>
+            labelIndices.includes(index) ? canvasProps.formatXLabel(value, index) : ''
+          }
           series={[
             { yKey: 'inflow', color: colors[inflow.tone] },
             { yKey: 'outflow', color: colors[outflow.tone] },
