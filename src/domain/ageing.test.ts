@@ -75,7 +75,7 @@ describe('formatAge', () => {
     [TODAY, 'today'],
     ['2027-03-30', '1 day'],
     ['2027-02-15', '44 days'],
-    ['2027-04-02', '0 days'],
+    ['2027-04-02', 'dated 2 Apr 2027'],
     [null, 'opening balance'],
   ])('formats %s as "%s"', (date, expected) => {
     expect(formatAge({ date, amount: '1' }, TODAY, 'en-US')).toBe(expected);

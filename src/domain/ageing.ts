@@ -2,18 +2,34 @@ import { compareDecimals, isPositive, subtractDecimals, sumDecimals } from '@con
 import type { LedgerEntry, Party } from '@contract/documents';
 import type { Decimal, IsoDate } from '@contract/fields';
 
+import { formatRecordDate } from './dateFormat';
 import { getBalanceChange } from './ledger';
 import { formatCount } from './numberFormat';
 
 const DAY_MS = 86_400_000;
 
-export type AgeingEntry = Pick<LedgerEntry, 'businessDate' | 'debit' | 'credit'>;
+export type AgeingEntry = Pick<
+  LedgerEntry,
+  'date' | 'businessDate' | 'debit' | 'credit' | 'runningBalance'
+>;
 type AgeingBucket = 'upTo30Days' | 'upTo60Days' | 'older';
 
 export interface UnpaidCharge {
   /** Null for the part of a balance that the cached entries do not cover. */
   date: IsoDate | null;
   amount: Decimal;
+}
+
+/** Drops the postdated `entries` when the party's balance does not include them. Newest first. */
+export function selectEntriesInBalance(
+  { balance, updatedAt }: Party,
+  entries: readonly AgeingEntry[],
+): readonly AgeingEntry[] {
+  const startIndex = entries.findIndex(
+    ({ date, runningBalance }) =>
+      date <= updatedAt || compareDecimals(runningBalance, balance) === 0,
+  );
+  return startIndex === -1 ? [] : entries.slice(startIndex);
 }
 
 /** Allocates a positive `balance` to the charges in `entries`. Both arrays are newest first. */
@@ -62,6 +78,7 @@ export function sumByAge(
 /** Formats the age of `charge`. An undated one has the name that the ledger shows it under. */
 export function formatAge({ date }: UnpaidCharge, today: IsoDate, locale: string): string {
   if (!date) return 'opening balance';
+  if (date > today) return `dated ${formatRecordDate(date, today, 'D MMM')}`;
   const dayCount = getAgeInDays(date, today);
   return date === today ? 'today' : formatCount(dayCount, 'day', locale);
 }

@@ -2,6 +2,8 @@ import { isPositive, subtractDecimals } from '@contract/decimal';
 import type { LedgerEntry, Party } from '@contract/documents';
 import type { Decimal, IsoDate } from '@contract/fields';
 
+import { compareStrings } from './compareStrings';
+
 export type PartyKind = Party['kind'];
 
 /** The column that lowers the balance of each kind of party. */
@@ -15,13 +17,11 @@ export interface Ledger {
   openingBalance: Decimal;
   /** The balance after the newest of `entries`, which a POS can publish apart from the party's. */
   closingBalance: Decimal;
-  lastPaymentDate: IsoDate | null;
 }
 
 export function compareNewestFirst(left: LedgerEntry, right: LedgerEntry): number {
   const field = left.date === right.date ? 'sortKey' : 'date';
-  if (left[field] === right[field]) return 0;
-  return left[field] < right[field] ? 1 : -1;
+  return compareStrings(right[field], left[field]);
 }
 
 /** A debit raises a customer's balance, and a credit raises a supplier's. */
@@ -36,7 +36,6 @@ export function getBalanceChange(
 export function buildLedger(party: Party, records: readonly LedgerEntry[]): Ledger {
   const entries = records.filter(({ partyId }) => partyId === party.id).sort(compareNewestFirst);
   const oldestEntry = entries.at(-1);
-  const lastPayment = entries.find((entry) => isPositive(entry[PAYMENT_COLUMNS[party.kind]]));
   return {
     party,
     entries,
@@ -44,6 +43,12 @@ export function buildLedger(party: Party, records: readonly LedgerEntry[]): Ledg
       ? subtractDecimals(oldestEntry.runningBalance, getBalanceChange(oldestEntry, party.kind))
       : party.balance,
     closingBalance: entries[0]?.runningBalance ?? party.balance,
-    lastPaymentDate: lastPayment?.businessDate ?? null,
   };
+}
+
+/** Returns the day of the latest payment or credit up to `today`. An entry does not say which it is. */
+export function findLastPaymentDate({ party, entries }: Ledger, today: IsoDate): IsoDate | null {
+  const column = PAYMENT_COLUMNS[party.kind];
+  const payment = entries.find((entry) => entry.businessDate <= today && isPositive(entry[column]));
+  return payment?.businessDate ?? null;
 }

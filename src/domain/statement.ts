@@ -1,5 +1,5 @@
 import { startTimeSlice } from '@/lib/timeSlice';
-import { isZero, subtractDecimals } from '@contract/decimal';
+import { compareDecimals, isZero, subtractDecimals } from '@contract/decimal';
 import type { LedgerEntry, Party } from '@contract/documents';
 import type { IsoDate } from '@contract/fields';
 
@@ -18,7 +18,7 @@ interface StatementContext {
 const formatFullDate = (date: IsoDate) => formatDate(date, 'D MMM YYYY');
 
 /** Names the creditor, because "you" would mean the recipient here and the store on screen. */
-function formatOutcome(party: Party, { branchName, format }: StatementContext): string {
+function formatBalanceStatus(party: Party, { branchName, format }: StatementContext): string {
   const status = getBalanceStatus(party);
   const [seller, buyer] =
     party.kind === 'customer' ? [branchName, party.name] : [party.name, branchName];
@@ -38,25 +38,29 @@ function formatEntry(entry: LedgerEntry, format: MoneyFormat): string {
   return [heading, amounts].map((parts) => parts.filter(Boolean).join(' · ')).join('\n');
 }
 
-/** Yields the text of a statement of account, oldest entry first. */
+/** Yields the text of a statement of account up to `context.date`, oldest entry first. */
 export async function* generateStatement(
   { party, entries, openingBalance, closingBalance }: Ledger,
   context: StatementContext,
 ): AsyncGenerator<string> {
   const { branchName, date, format } = context;
   const slice = startTimeSlice();
+  const includedEntries = entries.filter(({ businessDate }) => businessDate <= date);
+  const balanceAtDate = includedEntries[0]?.runningBalance ?? openingBalance;
+  // A party's balance that equals the ledger's last one includes any postdated entries.
+  const balance =
+    compareDecimals(party.balance, closingBalance) === 0 ? balanceAtDate : party.balance;
   yield `Statement: ${party.name}\nFrom ${branchName}, as of ${formatFullDate(date)}\n`;
   yield `\nOpening balance: ${formatMoney(openingBalance, format)}\n`;
-  for (const entry of [...entries].reverse()) {
+  for (const entry of includedEntries.reverse()) {
     yield `\n${formatEntry(entry, format)}\n`;
     await slice.yieldIfElapsed();
   }
-  yield `\nClosing balance: ${formatMoney(closingBalance, format)}\n`;
-  yield `${formatOutcome(party, context)}\n`;
-}
-
-export function canReceiveReminder(party: Party): boolean {
-  return party.kind === 'customer' && getBalanceStatus(party) === 'owed';
+  yield `\nClosing balance: ${formatMoney(balanceAtDate, format)}\n`;
+  yield `${formatBalanceStatus({ ...party, balance }, context)}\n`;
+  if (includedEntries.length < entries.length) {
+    yield `Entries dated after ${formatFullDate(date)} are not included.\n`;
+  }
 }
 
 export function formatReminder(

@@ -1,7 +1,12 @@
 import type { BranchCache } from '@/cache/branchCache';
 import { getPartitionKey } from '@/cache/partitioning';
 import { deriveFromCollection, deriveFromPartition } from '@/cache/reading';
-import { allocateBalance, type AgeingEntry, type UnpaidCharge } from '@/domain/ageing';
+import {
+  allocateBalance,
+  selectEntriesInBalance,
+  type AgeingEntry,
+  type UnpaidCharge,
+} from '@/domain/ageing';
 import { compareNewestFirst, type PartyKind } from '@/domain/ledger';
 import { startTimeSlice } from '@/lib/timeSlice';
 import { sumDecimals } from '@contract/decimal';
@@ -13,8 +18,8 @@ import { loadDuesSections } from './dues';
 interface Ageing {
   /** The unpaid charges of all parties, summed by date. */
   charges: UnpaidCharge[];
-  /** By party id. */
-  oldestCharges: Map<string, UnpaidCharge>;
+  /** By party id, newest first. */
+  chargesByParty: Map<string, UnpaidCharge[]>;
 }
 
 /** Null while a collection is incomplete, because a missing charge would count as older. */
@@ -22,9 +27,10 @@ export type AgeingByKind = Record<PartyKind, Ageing> | null;
 
 const loadEntriesByParty = deriveFromPartition('ledger', (records) => {
   const entriesByParty = new Map<string, AgeingEntry[]>();
-  for (const { partyId, businessDate, debit, credit } of [...records].sort(compareNewestFirst)) {
+  for (const record of [...records].sort(compareNewestFirst)) {
+    const { partyId, date, businessDate, debit, credit, runningBalance } = record;
     const entries = entriesByParty.get(partyId) ?? [];
-    entries.push({ businessDate, debit, credit });
+    entries.push({ date, businessDate, debit, credit, runningBalance });
     entriesByParty.set(partyId, entries);
   }
   return entriesByParty;
@@ -34,16 +40,18 @@ async function computeAgeing(cache: BranchCache, kind: PartyKind): Promise<Agein
   const slice = startTimeSlice();
   const sections = await loadDuesSections(cache);
   const totals = new Map<UnpaidCharge['date'], Decimal>();
-  const oldestCharges = new Map<string, UnpaidCharge>();
+  const chargesByParty = new Map<string, UnpaidCharge[]>();
   for (const { party } of sections[kind].owed.items) {
     await slice.yieldIfElapsed();
     const entriesByParty = await loadEntriesByParty(cache, getPartitionKey('ledger', party.id));
-    for (const charge of allocateBalance(party, entriesByParty.get(party.id) ?? [])) {
+    const entries = selectEntriesInBalance(party, entriesByParty.get(party.id) ?? []);
+    const charges = allocateBalance(party, entries);
+    chargesByParty.set(party.id, charges);
+    for (const charge of charges) {
       totals.set(charge.date, sumDecimals([totals.get(charge.date) ?? '0', charge.amount]));
-      oldestCharges.set(party.id, charge);
     }
   }
-  return { charges: Array.from(totals, ([date, amount]) => ({ date, amount })), oldestCharges };
+  return { charges: Array.from(totals, ([date, amount]) => ({ date, amount })), chargesByParty };
 }
 
 /** The nesting keeps one result for each pair of `ledger` and `parties` versions. */

@@ -26,7 +26,7 @@ const RECORDS = {
     buildParty({ name: 'Juniper Café', balance: '300' }),
     buildParty({ id: 'school', name: 'Northside School', balance: '900' }),
     buildParty({ id: 'hostel', name: 'Lantern Hostel', balance: '-50' }),
-    buildParty({ id: 'bakery', name: 'Orchard Bakery' }),
+    buildParty({ id: 'bakery', name: 'Orchard Bakery', balance: '0.004' }),
     buildParty({ id: 'dairy', kind: 'supplier', name: 'Valley Dairy', balance: '75' }),
   ],
   ledger: [
@@ -166,6 +166,27 @@ describe('Dues', () => {
     expect(screen.getByText(/Oldest unpaid: 4\d days/)).toBeOnTheScreen();
   });
 
+  it.each([
+    [
+      'a remainder below one cent',
+      '100.004',
+      { date: getDaysAgo(70), debit: '0.004', runningBalance: '0.004' },
+    ],
+    [
+      'a postdated charge outside the balance',
+      '100',
+      { date: getDaysAgo(-20), runningBalance: '200' },
+    ],
+  ])('does not take %s as the oldest unpaid one', async (_description, balance, fields) => {
+    const ledger = [
+      buildLedgerEntry({ runningBalance: balance }),
+      buildLedgerEntry({ id: 'other', ...fields }),
+    ];
+    await renderPath(CUSTOMERS_PATH, { parties: [buildParty({ balance })], ledger });
+
+    expect(await screen.findByText(/^Oldest unpaid/)).toHaveTextContent('Oldest unpaid: today');
+  });
+
   it('updates the ageing when only a balance changes', async () => {
     const { pos } = await renderPath(CUSTOMERS_PATH);
     await screen.findByText('Older');
@@ -241,6 +262,25 @@ describe('Ledger', () => {
 
     expect(await screen.findByLabelText('Opening balance, Balance $75.00')).toBeOnTheScreen();
     expect(screen.getByText(/No entries in the last 90 days/)).toBeOnTheScreen();
+  });
+
+  it('names Dues in its back control', async () => {
+    await renderPath('/accounts');
+    await pressTab('Dues');
+    await pressButton(/Juniper Café/);
+
+    expect(await screen.findByRole('button', { name: /^Back/ })).toHaveAccessibleName(
+      'Back to Dues',
+    );
+  });
+
+  it.each([
+    ['party-1', 'Last payment or credit today'],
+    ['school', 'No payment or credit in the last 90 days'],
+  ])('summarizes the payments of %s as "%s"', async (id, expected) => {
+    await renderPath(`/ledger?id=${id}`);
+
+    expect(await screen.findByText(/^(Last|No) payment/)).toHaveTextContent(expected);
   });
 
   it('withholds the opening balance and sharing while entries can be missing', async () => {

@@ -42,8 +42,8 @@ export function PartyList({
   function renderRow({ item }: { item: DuesRow }) {
     if (typeof item === 'string')
       return <SectionHeading title={SECTION_TITLES[item]} style={styles.heading} />;
-    const oldestCharge = ageing?.oldestCharges.get(item.party.id);
-    return <PartyRow party={item.party} oldestCharge={oldestCharge} today={today} />;
+    const charges = ageing?.chargesByParty.get(item.party.id);
+    return <PartyRow party={item.party} charges={charges} today={today} />;
   }
 
   return (

@@ -4,6 +4,7 @@ import { formatAge, type UnpaidCharge } from '@/domain/ageing';
 import { getBalanceLabel, getBalanceStatus } from '@/domain/dues';
 import type { Party } from '@contract/documents';
 import type { IsoDate } from '@contract/fields';
+import { roundsToZero } from '@contract/minorUnit';
 
 import { Amount } from '../Amount';
 import { Avatar } from '../Avatar';
@@ -13,13 +14,14 @@ import { getLedgerHref } from '../navigation/recordLinks';
 
 interface PartyRowProps {
   party: Party;
-  /** Undefined until the ageing is computed. */
-  oldestCharge: UnpaidCharge | undefined;
+  /** Newest first. Undefined until the ageing is computed. */
+  charges: UnpaidCharge[] | undefined;
   today: IsoDate;
 }
 
-export function PartyRow({ party, oldestCharge, today }: PartyRowProps) {
-  const { locale } = useMoneyFormat();
+export function PartyRow({ party, charges, today }: PartyRowProps) {
+  const { locale, currency } = useMoneyFormat();
+  const oldestCharge = charges?.findLast(({ amount }) => !roundsToZero(amount, currency));
   const status = getBalanceStatus(party);
   const subtitle =
     status === 'owed' && oldestCharge

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RETENTION_DAY_COUNT } from '@/domain/retention';
 import { ledgerQuery } from '@/queries/ledger';
+import { useBusinessToday } from '@/stores/branchHooks';
 import { SPACING } from '@/theme/layout';
 import { isZero } from '@contract/decimal';
 
@@ -28,6 +29,7 @@ function getFooterText({ ledger, isComplete }: LedgerProps): string {
 export function LedgerList({ ledger, isComplete }: LedgerProps) {
   const { party, entries, openingBalance } = ledger;
   const format = useMoneyFormat();
+  const today = useBusinessToday();
   const { fontScale } = useWindowDimensions();
   const { width, onLayout } = useMeasuredWidth();
   const widths = getColumnWidths(ledger, format, { rowWidth: width - CARD_INSET, fontScale });
@@ -44,7 +46,7 @@ export function LedgerList({ ledger, isComplete }: LedgerProps) {
       keyExtractor={(item) => `entry:${item.id}`}
       renderItem={({ item, index }) => (
         <CardSegment isLast={index === items.length - 1}>
-          <LedgerRow item={item} kind={party.kind} widths={widths} />
+          <LedgerRow item={item} kind={party.kind} widths={widths} today={today} />
         </CardSegment>
       )}
       ListHeaderComponent={

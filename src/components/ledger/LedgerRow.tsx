@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatShortDate } from '@/domain/dateFormat';
+import { formatRecordDate } from '@/domain/dateFormat';
 import { PAYMENT_COLUMNS, type PartyKind } from '@/domain/ledger';
 import { formatMoney } from '@/domain/numberFormat';
 import { SPACING } from '@/theme/layout';
@@ -27,12 +27,13 @@ interface LedgerRowProps {
   item: LedgerItem;
   kind: PartyKind;
   widths: ColumnWidths;
+  today: IsoDate;
 }
 
-export function LedgerRow({ item, kind, widths }: LedgerRowProps) {
+export function LedgerRow({ item, kind, widths, today }: LedgerRowProps) {
   const format = useMoneyFormat();
   const memo = item.memo.trim() || 'Entry';
-  const date = item.businessDate && formatShortDate(item.businessDate);
+  const date = item.businessDate && formatRecordDate(item.businessDate, today, 'D MMM');
   const filledColumns = AMOUNT_COLUMNS.filter(
     ({ field }) => field === 'runningBalance' || !isZero(item[field]),
   );

@@ -1,6 +1,6 @@
-import { formatDate } from '@/domain/dateFormat';
+import { formatDatePhrase } from '@/domain/dateFormat';
 import { getBalanceLabel } from '@/domain/dues';
-import type { Ledger } from '@/domain/ledger';
+import { findLastPaymentDate, type Ledger } from '@/domain/ledger';
 import { RETENTION_DAY_COUNT } from '@/domain/retention';
 import { useBusinessToday } from '@/stores/branchHooks';
 import type { IsoDate } from '@contract/fields';
@@ -17,11 +17,12 @@ export interface LedgerProps {
 }
 
 function formatLastPayment(date: IsoDate | null, today: IsoDate): string {
-  if (!date) return `No payment in the last ${RETENTION_DAY_COUNT} days`;
-  return `Last payment ${date === today ? 'today' : `on ${formatDate(date)}`}`;
+  if (!date) return `No payment or credit in the last ${RETENTION_DAY_COUNT} days`;
+  return `Last payment or credit ${formatDatePhrase(date, today)}`;
 }
 
-export function LedgerSummary({ ledger: { party, lastPaymentDate }, isComplete }: LedgerProps) {
+export function LedgerSummary({ ledger, isComplete }: LedgerProps) {
+  const { party } = ledger;
   const today = useBusinessToday();
   return (
     <>
@@ -33,7 +34,7 @@ export function LedgerSummary({ ledger: { party, lastPaymentDate }, isComplete }
         <Amount variant="display" value={party.balance} />
         {isComplete && (
           <Typography variant="label" tone="textMuted">
-            {formatLastPayment(lastPaymentDate, today)}
+            {formatLastPayment(findLastPaymentDate(ledger, today), today)}
           </Typography>
         )}
       </Card>

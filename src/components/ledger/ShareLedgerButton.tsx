@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { canReceiveReminder, formatReminder, generateStatement } from '@/domain/statement';
+import { isDebtor } from '@/domain/dues';
+import { formatReminder, generateStatement } from '@/domain/statement';
 import { usePairing } from '@/stores/branchHooks';
 import { useSharing } from '@/stores/useSharing';
 import { getBusinessDate } from '@contract/businessDate';
@@ -49,7 +50,7 @@ export function ShareLedgerButton({ ledger, isComplete }: LedgerProps) {
             hasChevron
             onPress={shareStatement}
           />
-          {canReceiveReminder(party) && (
+          {isDebtor(party) && (
             <ListRow
               title="Payment reminder"
               subtitle="A polite note with the amount due"
