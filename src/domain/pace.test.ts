@@ -56,7 +56,18 @@ describe('getPace', () => {
   it('ignores a sale after the cutoff', () => {
     const sales = [...morning.sales, ['2027-01-08T10:45-05:00', '70']];
 
-    expect(computePace({ ...morning, sales })).toEqual(computePace(morning));
+    expect(computePace({ ...morning, sales })).toEqual({
+      ...computePace(morning),
+      cachedSaleCount: 3,
+    });
+  });
+
+  it.each(['11:00:20', '11:00'])('includes a sale at 11:00:20.350 in the cutoff %s', (time) => {
+    const sales = [['2027-01-08T11:00:20.350-05:00', '70']];
+
+    expect(computePace({ ...morning, sales, time: `2027-01-08T${time}-05:00` }).totals.at(-1)).toBe(
+      '70',
+    );
   });
 
   it('compares whole days when the cutoff is after the end of the day', () => {

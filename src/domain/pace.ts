@@ -5,11 +5,14 @@ import { addDays, getHourStart, type BusinessCalendar } from '@contract/business
 import type { DashboardSnapshot, Sale } from '@contract/documents';
 import type { Decimal, Instant, IsoDate } from '@contract/fields';
 
+import { compareStrings } from './compareStrings';
 import { getChangePercent } from './percent';
 import { getNetTotal } from './saleTotals';
 
 const HOURS_PER_DAY = 24;
 const DAYS_PER_WEEK = 7;
+/** A POS can truncate `generatedAt` to the second or the minute, but not the time of a sale. */
+const CUTOFF_TOLERANCE_MS = 60_000;
 
 /** The total of one day after each of its sales, oldest first. */
 export type RunningTotals = readonly { time: Instant; total: Big }[];
@@ -21,6 +24,8 @@ export interface PaceParams extends BusinessCalendar {
 }
 
 export interface Pace extends PaceParams {
+  /** The number of cached sales of `date`, those after `cutoffTime` too. */
+  cachedSaleCount: number;
   /** The full hours of `date` that span the sales of both days. */
   hours: Instant[];
   /** The cumulative total at each of `hours`. It ends with the total at `cutoffTime`. */
@@ -30,6 +35,7 @@ export interface Pace extends PaceParams {
 }
 
 const getEarlierTime = (left: Instant, right: Instant) => (left < right ? left : right);
+const getLaterTime = (left: Instant, right: Instant) => (left > right ? left : right);
 
 /** Returns the day that `date` is compared with: the same weekday, one week earlier. */
 export function getBaselineDate(date: IsoDate): IsoDate {
@@ -53,7 +59,7 @@ export function getRunningTotals(
 ): RunningTotals {
   let total = new Big(0);
   return [...sales]
-    .sort((left, right) => (left.createdAt < right.createdAt ? -1 : 1))
+    .sort((left, right) => compareStrings(left.createdAt, right.createdAt))
     .map((sale) => {
       total = total.plus(getNetTotal(sale));
       return { time: sale.createdAt, total };
@@ -93,11 +99,19 @@ export function getPace(
   baselineDay: RunningTotals,
   params: PaceParams,
 ): Pace | null {
-  const { date, cutoffTime, timeZone } = params;
-  const knownDay = day.filter(({ time }) => time <= cutoffTime);
+  const { date, timeZone } = params;
+  const timeLimit = new Date(Date.parse(params.cutoffTime) + CUTOFF_TOLERANCE_MS).toISOString();
+  const includedTotals = day.filter(({ time }) => time < timeLimit);
+  const cutoffTime = getLaterTime(
+    params.cutoffTime,
+    includedTotals.at(-1)?.time ?? params.cutoffTime,
+  );
   const hours = listHours(date, params);
   const baselineHours = listHours(getBaselineDate(date), params);
-  const span = [...getSalesSpan(knownDay, hours), ...getSalesSpan(baselineDay, baselineHours)];
+  const span = [
+    ...getSalesSpan(includedTotals, hours),
+    ...getSalesSpan(baselineDay, baselineHours),
+  ];
   if (span.length === 0) return null;
 
   const cutoffIndex = getHourIndex(hours, cutoffTime);
@@ -107,23 +121,39 @@ export function getPace(
     dayHours.slice(startIndex, Math.max(startIndex, lastIndex) + 1);
 
   // moment moves a time in a daylight-saving gap forward, past the end of its hour.
-  const sameTime = moment
+  const shiftedCutoffTime = moment
     .tz(new Date(cutoffTime), timeZone)
     .subtract(DAYS_PER_WEEK, 'days')
     .toISOString();
-  const baselineCutoffTime = getEarlierTime(sameTime, baselineHours[cutoffIndex] ?? sameTime);
+  const baselineCutoffTime = getEarlierTime(
+    shiftedCutoffTime,
+    baselineHours[cutoffIndex] ?? shiftedCutoffTime,
+  );
   const baseline = {
     totals: sliceHours(baselineHours, endIndex).map((hour) => getTotalAt(baselineDay, hour)),
     changePercent: getChangePercent(
-      getTotalAt(knownDay, cutoffTime),
+      getTotalAt(includedTotals, cutoffTime),
       getTotalAt(baselineDay, baselineCutoffTime),
     ),
   };
 
   return {
     ...params,
+    cutoffTime,
+    cachedSaleCount: day.length,
     hours: sliceHours(hours, endIndex),
-    totals: sliceHours(hours, cutoffIndex).map((hour) => getTotalAt(knownDay, hour)),
+    totals: sliceHours(hours, cutoffIndex).map((hour) => getTotalAt(includedTotals, hour)),
     baseline: baselineDay.length > 0 ? baseline : null,
   };
+}
+
+/**
+ * Returns true when `snapshot` counts sales that `pace` lacks. During a sync, `pace` ends before the
+ * snapshot, whose `salesCount` then includes later sales, so only a day without any is rejected.
+ */
+export function hasMissingSales(
+  { cutoffTime, cachedSaleCount }: Pace,
+  { generatedAt, salesCount }: DashboardSnapshot,
+): boolean {
+  return cachedSaleCount < salesCount && (cutoffTime >= generatedAt || cachedSaleCount === 0);
 }

@@ -1,4 +1,4 @@
-import { getCutoffTime, type Pace } from '@/domain/pace';
+import { getCutoffTime, hasMissingSales, type Pace } from '@/domain/pace';
 import { paceQuery } from '@/queries/pace';
 import { useBranch } from '@/stores/branchHooks';
 import { findBranch } from '@/stores/branchStore';
@@ -32,6 +32,7 @@ export function usePace(snapshot: DashboardSnapshot): PaceState {
   if (result.status !== 'ready') return result;
   const isDaySynced = result.isComplete && getBusinessDate(cutoffTime, params) >= date;
   if (!isDaySynced) return { status: 'incomplete' };
-  if (result.data?.date === date) return { status: 'ready', pace: result.data };
-  return { status: result.isPending ? 'loading' : 'empty' };
+  const pace = result.data;
+  if (pace?.date !== date) return { status: result.isPending ? 'loading' : 'empty' };
+  return hasMissingSales(pace, snapshot) ? { status: 'incomplete' } : { status: 'ready', pace };
 }
