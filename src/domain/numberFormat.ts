@@ -69,6 +69,11 @@ export function isDisplayedAsNegative(value: Decimal, { locale, currency }: Mone
   return roundDecimal(value, locale, { style: 'currency', currency }).lt(0);
 }
 
+/** Returns true when both amounts are equal after rounding to the currency's minor unit. */
+export function isDisplayedAsEqual(left: Decimal, right: Decimal, format: MoneyFormat): boolean {
+  return formatMoney(left, format) === formatMoney(right, format);
+}
+
 export function formatQuantity(value: Decimal | number, locale: string): string {
   return formatDecimal(String(value), locale, { maximumFractionDigits: MAX_FRACTION_DIGITS });
 }

@@ -26,6 +26,11 @@ export function isInRange(date: IsoDate, { from, to }: DateRange): boolean {
   return from <= date && date <= to;
 }
 
+/** Returns true when the filter matches every sale of `date` and no other. */
+export function selectsWholeDay({ range, status, searchText }: SaleFilter, date: IsoDate): boolean {
+  return range?.from === date && range.to === date && status === null && searchText.trim() === '';
+}
+
 export function listRangePresets(today: IsoDate): { label: string; range: DateRange | null }[] {
   const yesterday = addDays(today, -1);
   return [

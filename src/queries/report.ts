@@ -2,7 +2,7 @@ import { findRecord } from '@/cache/reading';
 import { getReportTimeline, type ReportTimeline } from '@/domain/reportTimeline';
 import type { BusinessCalendar } from '@contract/businessDate';
 import { compareDecimals } from '@contract/decimal';
-import type { ReportSummary } from '@contract/documents';
+import type { DashboardSnapshot, ReportSummary } from '@contract/documents';
 import type { ReportPeriod } from '@contract/records';
 
 import type { CacheQuery } from './cacheQuery';
@@ -13,7 +13,7 @@ export type Report = ReportSummary & { timeline: ReportTimeline };
 /** `report` is null when the desktop has not published `period`. */
 export const reportQuery: CacheQuery<
   BusinessCalendar & { period: ReportPeriod },
-  { period: ReportPeriod; report: Report | null }
+  { period: ReportPeriod; report: Report | null; snapshot: DashboardSnapshot | null }
 > = {
   collections: ['reports', 'snapshot'],
   async load(cache, { period, ...calendar }) {
@@ -28,6 +28,6 @@ export const reportQuery: CacheQuery<
       ),
       timeline: getReportTimeline(summary, calendar, snapshot?.date),
     };
-    return { period, report };
+    return { period, report, snapshot };
   },
 };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DuesSections } from '@/domain/dues';
 import type { PartyKind } from '@/domain/ledger';
-import { formatMoney, formatQuantity } from '@/domain/numberFormat';
+import { formatQuantity, isDisplayedAsEqual } from '@/domain/numberFormat';
 import { snapshotQuery } from '@/queries/dashboard';
 import { useCacheQuery } from '@/stores/useCacheQuery';
 import { SPACING } from '@/theme/layout';
@@ -30,7 +30,7 @@ export function DuesSummary({ kind, sections: { owed, credit }, ageingBar }: Due
   const hasDifferentTotal =
     snapshot &&
     kind === 'customer' &&
-    formatMoney(snapshot.customerDuesTotal, format) !== formatMoney(owed.total, format);
+    !isDisplayedAsEqual(snapshot.customerDuesTotal, owed.total, format);
 
   return (
     <ListCard>

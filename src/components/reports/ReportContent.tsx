@@ -18,7 +18,7 @@ export function ReportContent({ report }: { report: Report }) {
   const { revenue, profit, prevRevenue, prevProfit, timeline } = report;
   const { locale } = useMoneyFormat();
   const isOutdated = timeline.endDate < useBusinessToday();
-  const averageSale = getAverageSale(revenue, report.salesCount);
+  const revenuePerSale = getAverageSale(revenue, report.salesCount);
   const margin = getProfitMargin(report);
   const previousMargin = getProfitMargin({ revenue: prevRevenue, profit: prevProfit });
 
@@ -51,9 +51,9 @@ export function ReportContent({ report }: { report: Report }) {
       <ReportChart timeline={timeline} salesCount={report.salesCount} />
       <StatGrid>
         <StatCard
-          label="Average sale"
-          {...(averageSale ? { amount: averageSale } : { value: '—' })}
-          caption="Revenue per sale"
+          label="Revenue per sale"
+          {...(revenuePerSale ? { amount: revenuePerSale } : { value: '—' })}
+          caption="On average"
         />
         <StatCard
           label="Margin"

@@ -8,6 +8,7 @@ import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
 import { QueryFallback } from '../sync/QueryFallback';
 import { SyncedScrollContent } from '../sync/SyncedScrollContent';
+import { DashboardFigures } from './DashboardFigures';
 import { ReportContent } from './ReportContent';
 import { ReportSkeleton } from './ReportSkeleton';
 
@@ -31,6 +32,9 @@ export function ReportsScreen({ period, onPeriodChange }: ReportsScreenProps) {
           value={period}
           onChange={onPeriodChange}
         />
+        {result.status === 'ready' && result.data.period === 'today' && result.data.snapshot && (
+          <DashboardFigures snapshot={result.data.snapshot} report={result.data.report} />
+        )}
         {result.status !== 'ready' ? (
           <QueryFallback result={result} skeleton={<ReportSkeleton />} />
         ) : result.data.report ? (

@@ -8,6 +8,7 @@ import { SkeletonList } from '../SkeletonList';
 import { CollectionNotice } from '../sync/CollectionNotice';
 import { QueryFallback } from '../sync/QueryFallback';
 import { SyncedScrollContent } from '../sync/SyncedScrollContent';
+import { DashboardSalesLine } from './DashboardSalesLine';
 import { NoSalesState } from './NoSalesState';
 import { SaleList } from './SaleList';
 import { SalesToolbar } from './SalesToolbar';
@@ -24,6 +25,7 @@ export function SalesScreen() {
       <View style={styles.header}>
         <CollectionNotice collections={saleListQuery.collections} />
         {result.status !== 'noCache' && <SalesToolbar controls={controls} result={result} />}
+        {isReady && <DashboardSalesLine data={result.data} />}
       </View>
       {isReady && (result.data.days.length > 0 || result.data.hasOlderDays) ? (
         <SaleList data={result.data} hasTotals={result.isComplete} onDateViewed={markDateViewed} />
