@@ -4,7 +4,12 @@ import type { CollectionName } from '@contract/collections';
 import type { RecordOf } from '@contract/documents';
 import type { Instant, IsoDate } from '@contract/fields';
 
-import { resetCursor, type CollectionIndex, type PartitionFile } from './cacheIndex';
+import {
+  resetCursor,
+  type CacheIndex,
+  type CollectionIndex,
+  type PartitionFile,
+} from './cacheIndex';
 import { openIndexStorage } from './indexStorage';
 import { planMerge, planPruning, type RecordChange } from './partitionEdits';
 import { createPartitionStorage, DamagedFileError, type MemoryCache } from './partitionStorage';
@@ -18,6 +23,8 @@ export interface ChangeBatch<Name extends CollectionName> {
   completedUpdatedAt: Instant | null;
   /** Set only when the batch left out an invalid record. */
   skippedInAppVersion: string | null;
+  /** The state that every collection must reach to agree with this batch. */
+  targetUpdatedAt?: CacheIndex['targetUpdatedAt'];
 }
 
 export type BranchCache = Awaited<ReturnType<typeof openBranchCache>>;
@@ -47,21 +54,21 @@ export async function openBranchCache(
   const getCollection = (name: CollectionName) => indexStorage.getIndex().collections[name];
 
   /** Commits an update that reads files. Resolves with false when one of them is damaged. */
-  async function commitEdits(...[name, updateCollection]: Parameters<typeof commitCollection>) {
+  async function commitEdits(...parameters: Parameters<typeof commitCollection>) {
+    const [name, updateCollection, targetUpdatedAt] = parameters;
     let isDamaged = false;
-    const isCommitted = await commitCollection(name, (collection) =>
+    const updateOrReset = (collection: CollectionIndex) =>
       updateCollection(collection).catch((error: unknown) => {
         if (!(error instanceof DamagedFileError)) throw error;
         isDamaged = true;
         return dropDamagedFile(collection, error.file);
-      }),
-    );
-    return isCommitted && !isDamaged;
+      });
+    return (await commitCollection(name, updateOrReset, targetUpdatedAt)) && !isDamaged;
   }
 
   /** Commits records and cursor together. Resolves with false when the cursor has since moved. */
   function commitBatch<Name extends CollectionName>(name: Name, batch: ChangeBatch<Name>) {
-    return commitEdits(name, async (collection) => {
+    async function mergeBatch(collection: CollectionIndex): Promise<CollectionIndex | null> {
       if (collection.cursor !== batch.startCursor) return null;
       const mergedPartitions = await storage.applyEdits(
         name,
@@ -78,7 +85,8 @@ export async function openBranchCache(
         completedUpdatedAt: batch.completedUpdatedAt,
         skippedInAppVersion: batch.skippedInAppVersion ?? collection.skippedInAppVersion,
       };
-    });
+    }
+    return commitEdits(name, mergeBatch, batch.targetUpdatedAt);
   }
 
   async function pruneCollection(name: CollectionName, cutoffDate: IsoDate): Promise<void> {

@@ -58,6 +58,8 @@ const recoverableCollectionSchema = collectionIndexSchema
 const cacheIndexSchema = z.object({
   /** The last day on which every cursor was known to be current or was reset. */
   verifiedDate: dateSchema.nullable(),
+  /** The server's `collectionUpdatedAt` in the latest pass that committed business records. */
+  targetUpdatedAt: z.record(z.string(), instantSchema).catch({}),
   collections: z.record(z.enum(COLLECTION_NAMES), recoverableCollectionSchema),
 });
 
@@ -67,9 +69,21 @@ export function createEmptyIndex(): CacheIndex {
   return cacheIndexSchema.parse({ verifiedDate: null, collections: {} });
 }
 
+/** After an interrupted pass, marks each collection that is older than the others as incomplete. */
+export function markOutdatedCollections(index: CacheIndex): CacheIndex {
+  const collections = { ...index.collections };
+  for (const name of COLLECTION_NAMES) {
+    const { isComplete, completedUpdatedAt } = collections[name];
+    const isOutdated =
+      completedUpdatedAt !== null && completedUpdatedAt < (index.targetUpdatedAt[name] ?? '');
+    if (isComplete && isOutdated) collections[name] = { ...collections[name], isComplete: false };
+  }
+  return { ...index, collections };
+}
+
 /** Returns an empty index when `text` is missing or damaged. */
 export function parseCacheIndex(text: string | null): CacheIndex {
-  return cacheIndexSchema.catch(createEmptyIndex).parse(parseJson(text));
+  return markOutdatedCollections(cacheIndexSchema.catch(createEmptyIndex).parse(parseJson(text)));
 }
 
 export function listPartitionFiles(collections: CollectionIndex[]): PartitionFile[] {

@@ -8,6 +8,7 @@ import type { IsoDate } from '@contract/fields';
 import {
   createEmptyIndex,
   listPartitionFiles,
+  markOutdatedCollections,
   parseCacheIndex,
   type CacheIndex,
   type CollectionIndex,
@@ -43,6 +44,7 @@ export async function openIndexStorage(
   async function runCommit(
     name: CollectionName,
     updateCollection: (collection: CollectionIndex) => Promise<CollectionIndex | null>,
+    targetUpdatedAt = index.targetUpdatedAt,
   ): Promise<boolean> {
     if (mayHaveOrphanFiles) {
       await partitionStorage.deleteFilesExcept(
@@ -53,7 +55,8 @@ export async function openIndexStorage(
     const previous = index.collections[name];
     const next = await updateCollection(previous);
     if (next) {
-      await saveIndex({ ...index, collections: { ...index.collections, [name]: next } });
+      const collections = { ...index.collections, [name]: next };
+      await saveIndex({ ...index, targetUpdatedAt, collections });
       const keptFiles = new Set(listPartitionFiles([next]));
       await partitionStorage.deleteFiles(
         listPartitionFiles([previous]).filter((file) => !keptFiles.has(file)),
@@ -74,6 +77,9 @@ export async function openIndexStorage(
     /** Resolves with false, and commits nothing, when `updateCollection` resolves with null. */
     commitCollection: (...parameters: Parameters<typeof runCommit>) =>
       mutex.runExclusive(() => runCommit(...parameters)),
+
+    /** Writes nothing, because the next launch derives the same marks. */
+    markInterruption: () => publishIndex(markOutdatedCollections(index)),
 
     setVerifiedDate: (verifiedDate: IsoDate) =>
       mutex.runExclusive(async () => {

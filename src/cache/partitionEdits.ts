@@ -29,15 +29,15 @@ export async function planMerge<Name extends CollectionName>(
   const changesById = new Map(changes.map((change) => [change.id, change]));
   const insertionsByKey = new Map<string, RecordOf<Name>[]>();
 
-  function markPartition(key: string): RecordOf<Name>[] {
+  function getOrCreateInsertions(key: string): RecordOf<Name>[] {
     const insertions = insertionsByKey.get(key) ?? [];
     insertionsByKey.set(key, insertions);
     return insertions;
   }
 
   for (const { id, record, previousPartitionKeys = [id] } of changesById.values()) {
-    for (const group of previousPartitionKeys) markPartition(getPartitionKey(name, group));
-    if (record) markPartition(getRecordPartitionKey(name, record)).push(record);
+    for (const group of previousPartitionKeys) getOrCreateInsertions(getPartitionKey(name, group));
+    if (record) getOrCreateInsertions(getRecordPartitionKey(name, record)).push(record);
     await slice.yieldIfElapsed();
   }
 

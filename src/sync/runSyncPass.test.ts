@@ -95,6 +95,43 @@ describe('an incremental sync', () => {
   });
 });
 
+describe('a sync of a new balance and its ledger entry', () => {
+  async function syncWithFailure(isFailing) {
+    const phone = await createSyncedPhone();
+    phone.pos.publish({
+      parties: [builders.buildParty({ balance: '100' })],
+      ledger: [buildLedgerEntry()],
+    });
+    failRequests(phone.server, isFailing);
+    await syncBranch(phone.runtime, phone.pos);
+    return phone;
+  }
+
+  const isLedgerRequest = ({ collection }) => collection === 'ledger';
+  const isLedgerComplete = (runtime, pos) =>
+    getBranch(runtime, pos).cache.getCollection('ledger').isComplete;
+
+  it('leaves the ledger incomplete when only the balance arrives', async () => {
+    const { pos, runtime } = await syncWithFailure(isLedgerRequest);
+
+    expect(isLedgerComplete(runtime, pos)).toBe(false);
+  });
+
+  it('leaves the ledger incomplete across a relaunch', async () => {
+    const { pos, services } = await syncWithFailure(isLedgerRequest);
+
+    expect(isLedgerComplete(await launchRuntime(services), pos)).toBe(false);
+  });
+
+  it('leaves the ledger complete when only the alert arrives', async () => {
+    const { pos, runtime } = await syncWithFailure(({ collection }) =>
+      ['parties', 'ledger'].includes(collection),
+    );
+
+    expect(isLedgerComplete(runtime, pos)).toBe(true);
+  });
+});
+
 describe('pruning', () => {
   const buildSaleOfAge = (dayCount) =>
     buildSale({ id: `age-${dayCount}`, createdAt: getDaysAgo(dayCount) });

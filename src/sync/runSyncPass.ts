@@ -31,8 +31,11 @@ export async function runSyncPass(context: SyncContext): Promise<BranchDocument>
 
   // A failure is reported only when every load has ended, so that passes never overlap.
   const loads = COLLECTION_NAMES.map((name) => syncCollection(context, name, branch));
-  await Promise.allSettled(loads);
-  await Promise.all(loads);
+  const failure = (await Promise.allSettled(loads)).find((result) => result.status === 'rejected');
+  if (failure) {
+    context.cache.markInterruption();
+    throw failure.reason;
+  }
 
   const cutoffDate = getCutoffDate(branch.lastPublishedAt, branch);
   for (const name of COLLECTION_NAMES) {

@@ -3,7 +3,6 @@ import { startTimeSlice } from '@/lib/timeSlice';
 import type { Cursor } from '@/services/backend';
 import type { BranchDocument } from '@contract/branch';
 import type { CollectionName } from '@contract/collections';
-import type { Instant } from '@contract/fields';
 
 import { getCollectionUpdatedAt, isCollectionCurrent } from './cursorRules';
 import { parseDocuments } from './parseDocuments';
@@ -23,7 +22,7 @@ export async function syncCollection(
   const serverUpdatedAt = getCollectionUpdatedAt(branch, name);
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     if (isCollectionCurrent(context.cache.getCollection(name), serverUpdatedAt)) return;
-    await loadPages(context, name, serverUpdatedAt);
+    await loadPages(context, name, branch);
   }
   throw new Error(`The cursor of "${name}" was moved during ${MAX_ATTEMPT_COUNT} loads in a row`);
 }
@@ -42,10 +41,13 @@ function createBatch<Name extends CollectionName>(cursor: Cursor | null): Change
 async function loadPages<Name extends CollectionName>(
   context: SyncContext,
   name: Name,
-  serverUpdatedAt: Instant,
+  branch: BranchDocument,
 ): Promise<void> {
   const { session, appVersion, pageSize = DEFAULT_PAGE_SIZE, onProgress } = context;
-  const commitBatch = () => getWritableCache(context).commitBatch(name, batch);
+  // Alerts load in manual mode too, where they must not outdate the business records.
+  const targetUpdatedAt = name === 'alerts' ? undefined : branch.collectionUpdatedAt;
+  const commitBatch = () =>
+    getWritableCache(context).commitBatch(name, { ...batch, targetUpdatedAt });
   const maxBatchSize = name === 'sales' ? MAX_SALE_BATCH_SIZE : Infinity;
   const slice = startTimeSlice();
   let batch = createBatch<Name>(context.cache.getCollection(name).cursor);
@@ -81,6 +83,6 @@ async function loadPages<Name extends CollectionName>(
     }
   }
 
-  batch.completedUpdatedAt = serverUpdatedAt;
+  batch.completedUpdatedAt = getCollectionUpdatedAt(branch, name);
   await commitBatch();
 }
