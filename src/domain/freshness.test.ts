@@ -2,7 +2,7 @@ import {
   formatLastSync,
   formatPhoneTime,
   getBranchStatus,
-  getDesktopSilenceStart,
+  getExpiredHeartbeatTime,
 } from './freshness';
 
 /** A time without an offset is in the phone's time zone. */
@@ -14,6 +14,7 @@ it.each([
   ['14:44', 60, 'stale'],
   ['14:30', 600, 'ok'],
   ['14:29', 600, 'stale'],
+  ['23:00', 60, 'stale'],
 ])('at 15:00, a sync at %s with an interval of %d s is %s', (time, intervalSec, expected) => {
   const lastSyncAt = toInstant(`2027-01-08T${time}`);
 
@@ -27,7 +28,7 @@ it.each([
   const lastSyncAt = toInstant('2027-01-08T15:00');
   const lastPublishedAt = toInstant(`2027-01-08T${time}`);
 
-  expect(getDesktopSilenceStart({ lastSyncAt, lastPublishedAt }) !== null).toBe(expected);
+  expect(getExpiredHeartbeatTime({ lastSyncAt, lastPublishedAt }) !== null).toBe(expected);
 });
 
 it.each([
@@ -44,6 +45,7 @@ it.each([
   ['2027-01-08T12:56', 'Synced 2 h ago'],
   ['2027-01-07T18:05', 'Synced yesterday'],
   ['2027-01-04T18:05', 'Synced 4 Jan'],
+  ['2027-01-09T09:00', 'Sync time unknown'],
 ])('describes a sync at %s', (time, expected) => {
   expect(formatLastSync(toInstant(time), now)).toBe(expected);
 });

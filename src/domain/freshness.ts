@@ -4,9 +4,15 @@ import type { Instant } from '@contract/fields';
 
 const MINUTE_MS = 60_000;
 const MIN_STALE_AGE_MS = 15 * MINUTE_MS;
-const MAX_DESKTOP_SILENCE_MS = 15 * MINUTE_MS;
+const HEARTBEAT_TIMEOUT_MS = 15 * MINUTE_MS;
 
 export type BranchStatus = 'ok' | 'stale' | 'revoked';
+
+/** Returns Infinity for a `time` in the future, which a wrong clock recorded and whose age is unknown. */
+function getAgeMs(time: Instant, now: number): number {
+  const ageMs = now - Date.parse(time);
+  return ageMs < -MINUTE_MS ? Infinity : ageMs;
+}
 
 /** A branch that has never finished a sync is `stale`. */
 export function getBranchStatus(
@@ -16,11 +22,11 @@ export function getBranchStatus(
 ): BranchStatus {
   if (isRevoked) return 'revoked';
   const maxAgeMs = Math.max(3 * intervalSec * 1000, MIN_STALE_AGE_MS);
-  return lastSyncAt !== null && now - Date.parse(lastSyncAt) <= maxAgeMs ? 'ok' : 'stale';
+  return lastSyncAt !== null && getAgeMs(lastSyncAt, now) <= maxAgeMs ? 'ok' : 'stale';
 }
 
-/** Returns `lastPublishedAt` when the desktop had been silent for too long at the last sync. */
-export function getDesktopSilenceStart({
+/** Returns `lastPublishedAt` when the desktop's heartbeat had timed out at the last sync. */
+export function getExpiredHeartbeatTime({
   lastSyncAt,
   lastPublishedAt,
 }: {
@@ -28,8 +34,8 @@ export function getDesktopSilenceStart({
   lastPublishedAt: Instant | null;
 }): Instant | null {
   if (lastSyncAt === null || lastPublishedAt === null) return null;
-  const silenceMs = Date.parse(lastSyncAt) - Date.parse(lastPublishedAt);
-  return silenceMs > MAX_DESKTOP_SILENCE_MS ? lastPublishedAt : null;
+  const heartbeatAgeMs = Date.parse(lastSyncAt) - Date.parse(lastPublishedAt);
+  return heartbeatAgeMs > HEARTBEAT_TIMEOUT_MS ? lastPublishedAt : null;
 }
 
 function countElapsedDays(time: Instant, now: number): number {
@@ -45,7 +51,8 @@ export function formatPhoneTime(time: Instant, now: number): string {
 
 export function formatLastSync(lastSyncAt: Instant | null, now: number): string {
   if (lastSyncAt === null) return 'Not synced yet';
-  const minuteCount = Math.floor((now - Date.parse(lastSyncAt)) / MINUTE_MS);
+  const minuteCount = Math.floor(getAgeMs(lastSyncAt, now) / MINUTE_MS);
+  if (minuteCount === Infinity) return 'Sync time unknown';
   if (minuteCount < 1) return 'Synced just now';
   if (minuteCount < 60) return `Synced ${minuteCount} min ago`;
   const dayCount = countElapsedDays(lastSyncAt, now);

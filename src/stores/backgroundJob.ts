@@ -31,6 +31,8 @@ export async function runBackgroundJob(
   const branch = getActiveBranch(stores);
   if (branch && stores.settings.getState().syncMode !== 'manual') {
     await sync.getState().syncBranch(branch.id);
+    // A failure's toast would otherwise appear when the app is next opened, perhaps hours later.
+    stores.toasts.getState().dismissToast();
     await alertChecker.checkCache(branch.id);
     await pruneAlertLog(stores, branch.id);
   }

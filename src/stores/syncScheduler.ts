@@ -5,6 +5,9 @@ import { getActiveBranch, type CoreStores } from './coreStores';
 import { runStoreEffect } from './storeEffect';
 import { getSyncActivity, type SyncStore } from './syncStore';
 
+/** An idle POS publishes every five minutes, so a longer gap means that it or the listener is down. */
+const LIVE_TIMEOUT_MS = 6 * 60_000;
+
 /** Returns the active branch while it syncs without the user's action. */
 function getScheduledBranch(stores: CoreStores): PairedBranch | undefined {
   const { isForeground, isOnline } = stores.device.getState();
@@ -28,7 +31,7 @@ export function syncOnActivation(stores: CoreStores, sync: SyncStore): () => voi
   );
 }
 
-/** Retries a failed pass with backoff and, in auto mode, polls one interval after a good pass. */
+/** Retries a failed pass with backoff and schedules the next poll after a good pass. */
 export function syncOnTimer(stores: CoreStores, sync: SyncStore): () => void {
   function getNextPass(): { branchId: string; delayMs: number } | null {
     const branchId = getScheduledBranch(stores)?.id;
@@ -38,7 +41,7 @@ export function syncOnTimer(stores: CoreStores, sync: SyncStore): () => void {
     const { syncMode, intervalSec } = stores.settings.getState();
     const intervalMs = intervalSec * 1000;
     if (failureCount > 0) return { branchId, delayMs: getRetryDelayMs(failureCount, intervalMs) };
-    return syncMode === 'auto' ? { branchId, delayMs: intervalMs } : null;
+    return { branchId, delayMs: syncMode === 'live' ? LIVE_TIMEOUT_MS : intervalMs };
   }
 
   return runStoreEffect(

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { getBranchTotals, type BranchTotal, type DaySales } from '@/domain/branchTotals';
-import { getBranchStatus, getDesktopSilenceStart } from '@/domain/freshness';
+import { getBranchStatus, getExpiredHeartbeatTime } from '@/domain/freshness';
 import { watchDaySales } from '@/queries/branches';
 import type { PairedBranch } from '@/stores/branchStore';
 import { useDevice, useSettings } from '@/stores/hooks';
@@ -31,7 +31,7 @@ export function useBranchTotals(branches: readonly PairedBranch[]): BranchTotal[
       today: getBusinessDate(now, pairing.profile),
       isOutdated:
         getBranchStatus(pairing, intervalSec, now) !== 'ok' ||
-        getDesktopSilenceStart(pairing) !== null,
+        getExpiredHeartbeatTime(pairing) !== null,
       sales: salesById.get(id) ?? null,
     })),
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatLastSync, formatPhoneTime, getDesktopSilenceStart } from '@/domain/freshness';
+import { formatLastSync, formatPhoneTime, getExpiredHeartbeatTime } from '@/domain/freshness';
 import { useBranchStatus, usePairing, useSyncActivity } from '@/stores/branchHooks';
 import { useDevice } from '@/stores/hooks';
 import type { Tone } from '@/theme/colors';
@@ -23,9 +23,9 @@ function useSyncLabel(): { text: string; tone: Tone } {
 /** Says how old the scoped branch's figures are. */
 export function SyncStatusLine() {
   const { text, tone } = useSyncLabel();
-  const silenceStart = getDesktopSilenceStart(usePairing());
+  const heartbeatTime = getExpiredHeartbeatTime(usePairing());
   const lastSeenText = useDevice(
-    (state) => silenceStart && formatPhoneTime(silenceStart, state.now),
+    (state) => heartbeatTime && formatPhoneTime(heartbeatTime, state.now),
   );
 
   return (
