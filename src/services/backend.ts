@@ -9,6 +9,8 @@ import type {
 import type { CollectionName } from '@contract/collections';
 import type { Instant, IsoDate } from '@contract/fields';
 
+export const REQUEST_TIMEOUT_MS = 30_000;
+
 /** A position in a collection ordered by `updatedAt`, then by document id. */
 export interface Cursor {
   updatedAt: Instant;

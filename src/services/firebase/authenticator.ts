@@ -3,7 +3,7 @@ import { signInWithCustomToken, type Auth } from 'firebase/auth';
 
 import { addTimeout } from '@/lib/addTimeout';
 
-import { REQUEST_TIMEOUT_MS } from './callFunction';
+import { REQUEST_TIMEOUT_MS } from '../backend';
 
 function isAuthFailure(error: unknown): boolean {
   return error instanceof FirebaseError && /(permission-denied|unauthenticated)$/.test(error.code);

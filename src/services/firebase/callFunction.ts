@@ -2,9 +2,7 @@ import { FunctionsError, httpsCallable, type Functions } from 'firebase/function
 
 import { failureDetailsSchema } from '@contract/callables';
 
-import { RefusalError } from '../backend';
-
-export const REQUEST_TIMEOUT_MS = 30_000;
+import { RefusalError, REQUEST_TIMEOUT_MS } from '../backend';
 
 /** Only `details.reason` proves a refusal: a captive portal's 403 is `permission-denied` too. */
 export async function callFunction(

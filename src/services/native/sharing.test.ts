@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { AppState, Share } from 'react-native';
 
 import { createSharingService } from './sharing';
 
@@ -65,4 +66,20 @@ test("deletes only the given branch's files", async () => {
   await shareFile({ branchId: 'b' });
   await sharing.deleteSharedFiles('a');
   expect(getSharedFiles().map((file) => file.exists)).toEqual([false, true]);
+});
+
+test('opens no share sheet when the app entered the background during the export', async () => {
+  function* generateChunks() {
+    const [, handleChange] = AppState.addEventListener.mock.lastCall;
+    handleChange('background');
+    yield 'Header';
+  }
+  await expect(shareFile({ chunks: generateChunks() })).rejects.toThrow('background');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('shares a message as text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await sharing.shareMessage('Hello');
+  expect(share).toHaveBeenCalledWith({ message: 'Hello' });
 });

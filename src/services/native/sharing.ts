@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { AppState, Share } from 'react-native';
 
 import type { SharedFile, SharingService } from '../sharing';
 import { deleteIfPresent } from './files';
@@ -20,22 +20,30 @@ async function writeChunks(file: File, chunks: SharedFile['chunks']): Promise<vo
   }
 }
 
+async function writeAndShare(file: File, { chunks, mimeType }: SharedFile): Promise<void> {
+  let hasEnteredBackground = false;
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') hasEnteredBackground = true;
+  });
+  await writeChunks(file, chunks).finally(() => subscription.remove());
+  // The app may have locked since, and the share sheet would open above the lock.
+  if (hasEnteredBackground) throw new Error('The app entered the background during writeChunks');
+  // The file is kept, because the receiving app can read it after this call resolves.
+  await shareAsync(file.uri, { mimeType });
+}
+
 export function createSharingService(): SharingService {
   // Android rejects `shareAsync` while another share sheet is open.
   const mutex = new Mutex();
   const pendingSharesByUri = new Map<string, Promise<void>>();
 
   return {
-    async shareFile({ branchId, fileName, mimeType, chunks }) {
-      const file = new File(getExportDirectory(branchId), fileName);
+    async shareFile(sharedFile) {
+      const file = new File(getExportDirectory(sharedFile.branchId), sharedFile.fileName);
       // A double tap joins the pending share.
       if (!pendingSharesByUri.has(file.uri)) {
         const share = mutex
-          .runExclusive(async () => {
-            await writeChunks(file, chunks);
-            // The file is kept, because the receiving app can read it after this call resolves.
-            await shareAsync(file.uri, { mimeType });
-          })
+          .runExclusive(() => writeAndShare(file, sharedFile))
           .finally(() => pendingSharesByUri.delete(file.uri));
         pendingSharesByUri.set(file.uri, share);
       }
