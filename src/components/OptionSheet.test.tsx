@@ -1,10 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderPrimitive } from '../../test/setup/renderPrimitive';
 import { OptionSheet } from './OptionSheet';
 
 test('a choice closes the sheet and then reports its value', () => {
   const events = [];
-  render(
+  renderPrimitive(
     <OptionSheet
       title="Status"
       isOpen

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/theme/layout';
 import { TIMING } from '@/theme/motion';
 
 import { FittedText } from './FittedText';
+import { TAB_LIST_ROLE } from './tabListRole';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 import { useMeasuredWidth } from './useMeasuredWidth';
@@ -39,7 +40,12 @@ export function SegmentedControl<Value extends string | number>({
   const words = options.flatMap((option) => option.label.split(' '));
 
   return (
-    <View role="tablist" aria-label={label} style={styles.container} onLayout={onLayout}>
+    <View
+      accessibilityRole={TAB_LIST_ROLE}
+      aria-label={label}
+      style={styles.container}
+      onLayout={onLayout}
+    >
       <View style={styles.track} />
       {selectedIndex >= 0 && (
         <Animated.View style={[styles.thumb, { width: `${100 / options.length}%` }, thumbStyle]} />

@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/layout';
 import { TIMING } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 import { Typography } from './Typography';
 
 export interface SheetProps {
@@ -35,6 +37,8 @@ function PresentedSheet({ title, onClose, hasUnsavedInput, children }: SheetProp
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const retainedModalRef = useRef<BottomSheetModal>(null);
+  useSheetRegistration();
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -44,9 +48,15 @@ function PresentedSheet({ title, onClose, hasUnsavedInput, children }: SheetProp
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    retainedModalRef.current = modalRef.current;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
+
+  function handleChange() {
+    // A modal that was unmounted before its first layout still opens.
+    if (!modalRef.current) retainedModalRef.current?.forceClose();
+  }
 
   function handleDismiss() {
     // onDismiss also follows an unmount, when onClose could close the next sheet.
@@ -68,6 +78,7 @@ function PresentedSheet({ title, onClose, hasUnsavedInput, children }: SheetProp
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.lg}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       style={[styles.sheet, { marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 }]}
     >
@@ -81,13 +92,25 @@ function PresentedSheet({ title, onClose, hasUnsavedInput, children }: SheetProp
             <Typography variant="heading" isHeader style={styles.title}>
               {title}
             </Typography>
-            <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
+            <CloseButton onClose={onClose} />
           </View>
           {children}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Also closes a sheet that outlived its owner because a drag cancelled its exit. */
+function CloseButton({ onClose }: Pick<SheetProps, 'onClose'>) {
+  const { forceClose } = useBottomSheet();
+
+  function handlePress() {
+    forceClose();
+    onClose();
+  }
+
+  return <IconButton variant="plain" icon="close" label="Close" onPress={handlePress} />;
 }
 
 function SheetContainer({ children }: PropsWithChildren) {

@@ -245,6 +245,16 @@ describe('settings', () => {
     expect(screen.getByDisplayValue('-5')).toBeOnTheScreen();
   });
 
+  it('keeps unsaved input when its sheet is closed and opened again', async () => {
+    await renderApp(services, '/settings');
+    await submitThreshold(/Large-sale threshold/, '-5');
+
+    await pressButton('Close');
+    await pressButton(/Large-sale threshold/);
+
+    expect(screen.getByDisplayValue('-5')).toBeOnTheScreen();
+  });
+
   it('says when neither side has a threshold', async () => {
     pos.updateBranch({ largeSaleThreshold: '0' });
 

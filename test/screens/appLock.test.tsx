@@ -205,3 +205,12 @@ describe('the setting', () => {
     expect(runtime.settings.getState().isAppLockEnabled).toBe(false);
   });
 });
+
+it('removes displayed notifications when the lock is turned on', async () => {
+  const { services, pos } = await launchApp('/settings', { isAppLockEnabled: false });
+  await services.push.displayNotification({ branchId: pos.branchId, title: 'Large sale: $650.00' });
+
+  await pressControl('switch', /App lock/);
+
+  expect(services.push.notifications).toEqual([]);
+});

@@ -11,9 +11,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The real sheet closes only after a layout pass.
+// The real sheet closes only after a layout pass, and the library's mock lacks the portal.
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal: jest.requireActual('@gorhom/portal').Portal,
+  BottomSheetModalProvider: jest.requireActual('@gorhom/portal').PortalProvider,
   useBottomSheetInternal: () => null,
 }));
 

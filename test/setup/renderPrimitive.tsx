@@ -1,13 +1,14 @@
 import { render } from '@testing-library/react-native';
 
 import { FormatProvider } from '@/components/FormatProvider';
+import { SheetProvider } from '@/components/SheetProvider';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function Providers({ children }) {
   return (
     <ThemeProvider appearance="dark">
       <FormatProvider locale="en-US" currency="USD">
-        {children}
+        <SheetProvider>{children}</SheetProvider>
       </FormatProvider>
     </ThemeProvider>
   );

@@ -44,8 +44,9 @@ export function AlertSettings() {
         ))}
       </ListCard>
       <Typography variant="label" tone="textMuted">
-        Alerts arrive within seconds while Tillsight is open. When it is closed, they wait until
-        your phone lets it check, which can take from 15 minutes to many hours.
+        Alerts arrive within seconds while Tillsight is open. When it is closed or in the
+        background, they wait until your phone lets it check, which can take from 15 minutes to many
+        hours.
       </Typography>
     </>
   );

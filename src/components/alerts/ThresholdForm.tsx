@@ -13,26 +13,26 @@ import { Typography } from '../Typography';
 
 interface ThresholdFormProps {
   pairing: Pairing;
-  onEdit: () => void;
+  /** Null until the user types. */
+  draftText: string | null;
+  onEdit: (text: string) => void;
   onSubmit: (threshold: Decimal) => void;
 }
 
-export function ThresholdForm({ pairing, onEdit, onSubmit }: ThresholdFormProps) {
+export function ThresholdForm({ pairing, draftText, onEdit, onSubmit }: ThresholdFormProps) {
   const { profile, largeSaleThreshold } = pairing;
   const { locale } = useServices().device;
   const format = { locale, currency: profile.currency };
-  const [text, setText] = useState(
-    isZero(largeSaleThreshold) ? '' : formatQuantity(largeSaleThreshold, locale),
-  );
+  const savedText = isZero(largeSaleThreshold) ? '' : formatQuantity(largeSaleThreshold, locale);
+  const text = draftText ?? savedText;
   const [error, setError] = useState<string | null>(null);
   const desktopValue = isZero(profile.largeSaleThreshold)
     ? 'not set'
     : formatMoney(profile.largeSaleThreshold, format);
 
   function handleChange(value: string) {
-    setText(value);
     setError(null);
-    onEdit();
+    onEdit(value);
   }
 
   function handleSubmit() {

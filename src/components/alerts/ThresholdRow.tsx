@@ -18,7 +18,7 @@ function getSubtitle({ profile, largeSaleThreshold }: Pairing): string {
   if (!isZero(largeSaleThreshold)) return profile.name;
   return isZero(profile.largeSaleThreshold)
     ? `${profile.name} · No large-sale alerts until you set one here or on the desktop`
-    : `${profile.name} · Default`;
+    : `${profile.name} · From desktop`;
 }
 
 export function ThresholdRow({ pairing }: { pairing: Pairing }) {
@@ -26,11 +26,14 @@ export function ThresholdRow({ pairing }: { pairing: Pairing }) {
   const isOnline = useDevice((state) => state.isOnline);
   const updatePairing = useBranches((state) => state.updatePairing);
   const showToast = useToasts((state) => state.showToast);
-  const [sheetStatus, setSheetStatus] = useState<'closed' | 'open' | 'edited'>('closed');
+  const [isOpen, setIsOpen] = useState(false);
+  // Kept outside the sheet, so that closing it by accident loses no typed text.
+  const [draftText, setDraftText] = useState<string | null>(null);
   const threshold = getEffectiveThreshold(pairing.largeSaleThreshold, profile.largeSaleThreshold);
 
   function saveThreshold(largeSaleThreshold: Decimal) {
-    setSheetStatus('closed');
+    setIsOpen(false);
+    setDraftText(null);
     if (!isOnline) showToast('The new threshold applies once you are back online');
     updatePairing(profile.id, { largeSaleThreshold }).catch(() =>
       showToast('Could not save the threshold — free up some storage'),
@@ -45,17 +48,18 @@ export function ThresholdRow({ pairing }: { pairing: Pairing }) {
         leading={<IconTile icon="options-outline" />}
         trailing={threshold && <Amount value={threshold} currency={profile.currency} />}
         hasChevron
-        onPress={() => setSheetStatus('open')}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet
         title={TITLE}
-        isOpen={sheetStatus !== 'closed'}
-        hasUnsavedInput={sheetStatus === 'edited'}
-        onClose={() => setSheetStatus('closed')}
+        isOpen={isOpen}
+        hasUnsavedInput={draftText !== null}
+        onClose={() => setIsOpen(false)}
       >
         <ThresholdForm
           pairing={pairing}
-          onEdit={() => setSheetStatus('edited')}
+          draftText={draftText}
+          onEdit={setDraftText}
           onSubmit={saveThreshold}
         />
       </Sheet>

@@ -1,4 +1,5 @@
-import type { ComponentProps } from 'react';
+import { useEffect, type ComponentProps } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../Banner';
 import type { FailedAttempt } from './usePairingAttempt';
@@ -29,6 +30,12 @@ interface FailureBannerProps {
 
 export function FailureBanner({ attempt: { failure, codeText }, onRetry }: FailureBannerProps) {
   const retryAction = { label: 'Try again', onPress: () => onRetry(codeText) };
+
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    AccessibilityInfo.announceForAccessibility(BANNERS[failure].message);
+  }, [failure]);
+
   return (
     <Banner {...BANNERS[failure]} action={failure === 'unreachable' ? retryAction : undefined} />
   );

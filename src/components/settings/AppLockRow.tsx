@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useServices, useSettings } from '@/stores/hooks';
+import { useBranches, useServices, useSettings } from '@/stores/hooks';
 
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
@@ -10,7 +10,8 @@ import { ToggleRow } from '../ToggleRow';
 import { Typography } from '../Typography';
 
 export function AppLockRow() {
-  const { screenLock } = useServices();
+  const { screenLock, push } = useServices();
+  const branches = useBranches((state) => state.branches);
   const isEnabled = useSettings((state) => state.isAppLockEnabled);
   const updateSettings = useSettings((state) => state.updateSettings);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
@@ -20,8 +21,10 @@ export function AppLockRow() {
     const promptMessage = isAppLockEnabled ? 'Turn on app lock' : 'Turn off app lock';
     const result = await verifyOwner(screenLock, promptMessage);
     if (result === 'refused') return;
-    if (result === 'notEnrolled' && isAppLockEnabled) setIsExplanationOpen(true);
-    else await updateSettings({ isAppLockEnabled });
+    if (result === 'notEnrolled' && isAppLockEnabled) return setIsExplanationOpen(true);
+    await updateSettings({ isAppLockEnabled });
+    // Notifications from before the lock still show figures.
+    if (isAppLockEnabled) await Promise.all(branches.map(({ id }) => push.cancelNotifications(id)));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -7,6 +6,7 @@ import { useSettings } from '@/stores/hooks';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { AppLock } from '../lock/AppLock';
+import { SheetProvider } from '../SheetProvider';
 import { BranchScope } from './BranchScope';
 import { SystemBars } from './SystemBars';
 import { ToastHost } from './ToastHost';
@@ -21,7 +21,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <SystemBars />
         <AppLock announcements={<ToastHost />}>
           <BranchScope branch={activeBranch}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
           </BranchScope>
         </AppLock>
       </ThemeProvider>

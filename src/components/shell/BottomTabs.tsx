@@ -9,6 +9,7 @@ import { TIMING } from '@/theme/motion';
 import { FittedText } from '../FittedText';
 import { Icon } from '../Icon';
 import { TABS } from '../navigation/tabs';
+import { TAB_LIST_ROLE } from '../tabListRole';
 import { Touchable } from '../Touchable';
 import { useMeasuredWidth } from '../useMeasuredWidth';
 
@@ -35,7 +36,12 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
-      <View role="tablist" aria-label="Main" style={styles.tabs} onLayout={onLayout}>
+      <View
+        accessibilityRole={TAB_LIST_ROLE}
+        aria-label="Main"
+        style={styles.tabs}
+        onLayout={onLayout}
+      >
         <Animated.View style={[styles.indicatorSlot, indicatorStyle]}>
           <View style={styles.indicator} />
         </Animated.View>
