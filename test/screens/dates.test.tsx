@@ -36,7 +36,7 @@ it('labels the first, middle and last day of the cash flow', async () => {
   await renderSyncedApp('/accounts', { cashflow: [buildCashFlowDay()] });
   await screen.findByRole('img', { name: /Money in and out/ });
 
-  const labels = screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children);
+  const labels = screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children.trim());
 
   expect(labels.filter((label) => /Feb|Mar/.test(label))).toEqual(['7 Feb', '22 Feb', '8 Mar']);
 });

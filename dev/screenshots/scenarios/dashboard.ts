@@ -2,6 +2,19 @@ import type { Scenario } from '../scenario';
 
 const DAY_MS = 86_400_000;
 
+/** Opens `cardName` after the POS has published a snapshot that its other records do not match. */
+const createMismatchScenario = (name: string, cardName: RegExp): Scenario => ({
+  name,
+  state: 'synced',
+  beforeLaunch: ({ controls, getRecords }) => {
+    const [snapshot] = getRecords('snapshot');
+    return controls.publishRecords({
+      snapshot: snapshot && { ...snapshot, salesTotal: '5140', revenue: '4760' },
+    });
+  },
+  steps: ({ page }) => page.getByRole('button', { name: cardName }).click(),
+});
+
 export const scenarios: Scenario[] = [
   { name: 'today', state: 'synced' },
   {
@@ -26,6 +39,8 @@ export const scenarios: Scenario[] = [
     beforeLaunch: ({ controls }) => controls.hangRequests({ collection: 'sales', afterCount: 4 }),
     steps: ({ page }) => page.getByText('Loading sales history').waitFor(),
   },
+  createMismatchScenario('mismatch-sales', /Sales count/),
+  createMismatchScenario('mismatch-report', /Revenue/),
   { name: 'no-sales', state: 'empty' },
   {
     name: 'no-snapshot',

@@ -8,11 +8,20 @@ import { ChartFrame, type ChartProps } from './ChartFrame';
 
 /** The distance of each bar from the zero line. */
 const BASELINE_GAP = 1;
+/** Moves the last label, which is centered on its bar, away from the card's edge. */
+const LAST_LABEL_PADDING = '\u00a0'.repeat(4);
 
 interface FlowChartProps extends ChartProps {
   inflow: ChartSeries;
   /** Positive amounts, which are drawn below the axis. */
   outflow: ChartSeries;
+}
+
+/** Labels only the first, the middle and the last bar. */
+function getAxisLabel(labels: readonly string[], index: number): string {
+  const label = labels[index] ?? '';
+  if (index === labels.length - 1) return label + LAST_LABEL_PADDING;
+  return index === 0 || index === Math.floor(labels.length / 2) ? label : '';
 }
 
 /** A bar chart of inflow against outflow. Stacking keeps thirty bars wide enough to read. */
@@ -24,7 +33,6 @@ export function FlowChart({ inflow, outflow, ...chartProps }: FlowChartProps) {
     outflow: -Number(outflow.values[index] ?? 0),
   }));
   const barEnds = rows.flatMap((row) => [row.inflow, row.outflow, row.inflow + row.outflow]);
-  const labelIndices = [0, Math.floor(rows.length / 2), rows.length - 1];
 
   return (
     <ChartFrame
@@ -38,9 +46,7 @@ export function FlowChart({ inflow, outflow, ...chartProps }: FlowChartProps) {
           xKey="x"
           mode="stacked"
           labelStrategy="show"
-          formatXLabel={(value, index) =>
-            labelIndices.includes(index) ? canvasProps.formatXLabel(value, index) : ''
-          }
+          formatXLabel={(_value, index) => getAxisLabel(chartProps.labels, index)}
           series={[
             { yKey: 'inflow', color: colors[inflow.tone] },
             { yKey: 'outflow', color: colors[outflow.tone] },
