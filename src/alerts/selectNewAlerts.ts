@@ -7,7 +7,7 @@ import { getEffectiveThreshold } from '@contract/alertRules';
 import type { BranchDocument } from '@contract/branch';
 import type { AlertEvent } from '@contract/documents';
 
-/** Returns the `alerts` to announce. Those newer than `document` are left to the next check. */
+/** Returns the `alerts` to deliver. Those newer than `document` are left to the next check. */
 export function selectNewAlerts(
   alerts: readonly AlertEvent[],
   { pairing, alertLog }: { pairing: Pairing; alertLog: AlertLog },

@@ -18,7 +18,7 @@ export async function deleteBranchData(
   await services.sharing.deleteSharedFiles(branchId);
   await services.push.cancelNotifications(branchId);
   await deleteAlertLog(services.keyValueStore, branchId);
-  const credentials = await tokens.retireToken(branchId);
+  const credentials = await tokens.moveTokenToQueue(branchId);
   // Last, so that after a crash the branch is still listed and can be unpaired again.
   await deletePairing(services.keyValueStore, branchId);
 

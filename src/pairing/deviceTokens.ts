@@ -50,8 +50,8 @@ export function createDeviceTokens({
     if (previous) await editQueue((devices) => [...devices, previous]);
   }
 
-  /** Moves the branch's token to the queue, and resolves with it. */
-  async function retireToken(branchId: string): Promise<DeviceCredentials | null> {
+  /** Resolves with the queued credentials, or with null when the branch has no token. */
+  async function moveTokenToQueue(branchId: string): Promise<DeviceCredentials | null> {
     const credentials = await getCredentials(branchId);
     if (credentials) await editQueue((devices) => [...devices, credentials]);
     await secureStore.removeItem(getTokenKey(branchId));
@@ -71,5 +71,5 @@ export function createDeviceTokens({
     }
   });
 
-  return { getCredentials, replaceToken, retireToken, flushUnpairQueue };
+  return { getCredentials, replaceToken, moveTokenToQueue, flushUnpairQueue };
 }

@@ -1,17 +1,15 @@
-import type { IsoDate, Instant } from '@contract/fields';
-import type { AlertType } from '@contract/records';
+import { z } from 'zod';
+
+import { documentSchemas } from '@contract/documents';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Identifies an alert and the record that a tap on it opens. */
-export interface AlertTarget {
-  branchId: string;
-  alertId: string;
-  type: AlertType;
-  refId: string;
-  updatedAt: Instant;
-  businessDate?: IsoDate;
-}
+export const alertTargetSchema = documentSchemas.alerts
+  .pick({ type: true, refId: true, updatedAt: true, businessDate: true })
+  .extend({ branchId: z.string(), alertId: z.string() });
+
+export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
 export interface AlertNotification {
   /** Displaying an id again replaces the earlier notification. */

@@ -3,8 +3,7 @@ import { markIdsRead } from '@/domain/alertLog';
 import { getUnreadIds } from '@/queries/alertHistory';
 import type { AlertTarget } from '@/services/push';
 
-import { findBranch } from './branchStore';
-import type { CoreStores } from './coreStores';
+import { getPairedBranch, type CoreStores } from './coreStores';
 import type { Runtime } from './runtime';
 
 function markAlertsRead({ branches, toasts }: CoreStores, branchId: string, ids: string[]): void {
@@ -27,18 +26,15 @@ export function selectAlert(stores: CoreStores, { branchId, alertId }: AlertTarg
 }
 
 /** Syncs, in any mode, unless the alert's record is current. Resolves with true once it is. */
-export async function syncAlertRecord(
-  { branches, device, sync }: Runtime,
-  target: AlertTarget,
-): Promise<boolean> {
-  const getBranch = () => findBranch(branches.getState(), target.branchId);
+export async function syncAlertRecord(runtime: Runtime, target: AlertTarget): Promise<boolean> {
+  const getBranch = () => getPairedBranch(runtime, target.branchId);
   const cache = getBranch()?.cache;
   if (!cache) return false;
   if (isRecordCurrent(cache, target)) return true;
-  if (!device.getState().isOnline) return false;
+  if (!runtime.device.getState().isOnline) return false;
 
   const startTime = new Date().toISOString();
-  await sync.getState().syncBranch(target.branchId);
+  await runtime.sync.getState().syncBranch(target.branchId);
   // A POS can publish an alert without changing its record, whose collection then stays older.
   const hasSynced = (getBranch()?.pairing.lastSyncAt ?? '') >= startTime;
   return hasSynced || isRecordCurrent(cache, target);

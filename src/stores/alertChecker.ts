@@ -2,11 +2,17 @@ import type { BranchConnection } from '@/pairing/branchConnection';
 import type { BranchDocument } from '@contract/branch';
 
 import { deliverNewAlerts } from './alertDelivery';
-import { createBranchTask } from './branchTask';
-import { findBranch, type PairedBranch } from './branchStore';
-import type { CoreStores } from './coreStores';
+import type { PairedBranch } from './branchStore';
+import { getPairedBranch, type CoreStores } from './coreStores';
+import { createRetryingTask } from './retryingTask';
 
 export type AlertChecker = ReturnType<typeof createAlertChecker>;
+
+/** A requested check. Each request is a new object, so that a check can detect a later one. */
+interface CheckRequest {
+  /** Null when the check must fetch the branch document. */
+  document: BranchDocument | null;
+}
 
 /** Returns true when a sync has cached alerts that neither a check nor `document` covers. */
 function isCacheAhead({ cache, pairing }: PairedBranch, document?: BranchDocument): boolean {
@@ -15,35 +21,43 @@ function isCacheAhead({ cache, pairing }: PairedBranch, document?: BranchDocumen
   return !document || completedUpdatedAt > document.updatedAt;
 }
 
+/** Resolves with the branch document to check, or with undefined when nothing is new. */
+async function resolveDocument(branch: PairedBranch, request: CheckRequest | undefined) {
+  const document = request?.document;
+  if (document !== null && !isCacheAhead(branch, document)) return document;
+  const session = await branch.connection.getSession();
+  return session.getBranch();
+}
+
 /** Settings and the alert list need the desktop's threshold in manual mode too. */
-async function saveDesktopThreshold({ branches }: CoreStores, document: BranchDocument) {
+async function saveDesktopThreshold(stores: CoreStores, document: BranchDocument) {
   const { id, largeSaleThreshold } = document;
-  const profile = findBranch(branches.getState(), id)?.pairing.profile;
+  const profile = getPairedBranch(stores, id)?.pairing.profile;
   if (!profile || profile.largeSaleThreshold === largeSaleThreshold) return;
-  await branches.getState().updatePairing(id, { profile: { ...profile, largeSaleThreshold } });
+  await stores.branches
+    .getState()
+    .updatePairing(id, { profile: { ...profile, largeSaleThreshold } });
 }
 
 /** Creates the one path by which alerts from any source become notifications. No method rejects. */
 export function createAlertChecker(stores: CoreStores) {
-  /** The input of each branch's next check. A null `document` is requested from the server. */
-  const pendingInputs = new WeakMap<BranchConnection, { document: BranchDocument | null }>();
+  /** A request stays here until its check succeeds, so that a retry repeats it. */
+  const pendingRequests = new WeakMap<BranchConnection, CheckRequest>();
 
-  const runCheck = createBranchTask(stores, async (branch) => {
-    const { connection } = branch;
-    const input = pendingInputs.get(connection);
-    let document = input?.document;
-    if (document === null || isCacheAhead(branch, document)) {
-      document = await (await connection.getSession()).getBranch();
-    }
+  const runCheck = createRetryingTask(stores, async (branch) => {
+    const request = pendingRequests.get(branch.connection);
+    const document = await resolveDocument(branch, request);
     if (!document) return;
+
     await deliverNewAlerts(stores, branch, document);
     await saveDesktopThreshold(stores, document);
-    if (pendingInputs.get(connection) === input) pendingInputs.delete(connection);
+    const hasLaterRequest = pendingRequests.get(branch.connection) !== request;
+    if (!hasLaterRequest) pendingRequests.delete(branch.connection);
   });
 
   function checkDocument(branchId: string, document: BranchDocument | null): Promise<void> {
-    const branch = findBranch(stores.branches.getState(), branchId);
-    if (branch) pendingInputs.set(branch.connection, { document });
+    const branch = getPairedBranch(stores, branchId);
+    if (branch) pendingRequests.set(branch.connection, { document });
     return runCheck(branchId);
   }
 

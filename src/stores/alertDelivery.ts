@@ -7,10 +7,10 @@ import { syncCollection } from '@/sync/syncCollection';
 import type { BranchDocument, BranchProfile } from '@contract/branch';
 import type { AlertEvent } from '@contract/documents';
 
-import { findBranch, type PairedBranch } from './branchStore';
-import { createSyncContext, type CoreStores } from './coreStores';
+import type { PairedBranch } from './branchStore';
+import { createSyncContext, getPairedBranch, type CoreStores } from './coreStores';
 
-/** Loads the alerts up to `document`, and announces each new one as unread and as a notification. */
+/** Loads the alerts up to `document`, logs each new one as unread and displays its notification. */
 export async function deliverNewAlerts(
   stores: CoreStores,
   branch: PairedBranch,
@@ -22,8 +22,7 @@ export async function deliverNewAlerts(
 
   await syncCollection(await createSyncContext(stores, branch), 'alerts', document);
   const cachedAlerts = await loadAlerts(cache);
-  const state = stores.branches.getState();
-  const currentBranch = findBranch(state, id);
+  const currentBranch = getPairedBranch(stores, id);
   if (!currentBranch || connection.signal.aborted) return;
   if (!isCollectionCurrent(cache.getCollection('alerts'), updatedAt)) {
     throw new Error(`The alerts cursor of branch "${id}" was reset during the read`);
@@ -32,10 +31,11 @@ export async function deliverNewAlerts(
   const toggles = stores.settings.getState().alerts;
   const alerts = selectNewAlerts(cachedAlerts, currentBranch, document, toggles).reverse();
   const alertIds = alerts.map((alert) => alert.id);
+  const { updateAlertLog, updatePairing } = stores.branches.getState();
   // Saved first, so that a process that is killed here does not notify again.
   try {
-    await state.updateAlertLog(id, (log) => addUnreadIds(log, alertIds));
-    await state.updatePairing(id, { notifiedUpdatedAt: updatedAt });
+    await updateAlertLog(id, (log) => addUnreadIds(log, alertIds));
+    await updatePairing(id, { notifiedUpdatedAt: updatedAt });
   } finally {
     // After a failed save the ids are still logged in memory, so the retry would skip them.
     await displayAlerts(stores, document, alerts);
@@ -43,13 +43,14 @@ export async function deliverNewAlerts(
 }
 
 async function displayAlerts(
-  { branches, services: { device, push }, settings }: CoreStores,
+  stores: CoreStores,
   profile: BranchProfile,
   alerts: AlertEvent[],
 ): Promise<void> {
+  const { device, push } = stores.services;
   if ((await push.getPermission()) !== 'granted') return;
-  const isPaired = () => findBranch(branches.getState(), profile.id) !== undefined;
-  const isRedacted = settings.getState().isAppLockEnabled;
+  const isPaired = () => getPairedBranch(stores, profile.id) !== undefined;
+  const isRedacted = stores.settings.getState().isAppLockEnabled;
   const notifications = buildNotifications(alerts, { profile, locale: device.locale, isRedacted });
   for (const notification of notifications) {
     if (isPaired()) await push.displayNotification(notification);

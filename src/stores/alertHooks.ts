@@ -1,25 +1,9 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import { getUnreadIds, loadAlertDays, type AlertDay } from '@/queries/alertHistory';
-import { getBusinessDate } from '@contract/businessDate';
+import { getUnreadIds } from '@/queries/alertHistory';
 
-import { subscribeToCachedAlerts } from './alertEffects';
-import type { CoreStores } from './coreStores';
+import { subscribeToAlerts, watchAlertHistory, type AlertHistory } from './alertSubscriptions';
 import { useRuntime } from './hooks';
-import { runStoreEffect } from './storeEffect';
-
-export type AlertHistory =
-  | { status: 'loading' | 'error' }
-  /** `isComplete` is false while the alerts of some branch have not been synced. */
-  | { status: 'ready'; days: AlertDay[]; isComplete: boolean };
-
-function subscribeToAlerts(stores: CoreStores, onChange: () => void): () => void {
-  const subscriptions = [
-    stores.branches.subscribe(onChange),
-    subscribeToCachedAlerts(stores, onChange),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
 
 export function useUnreadAlertCount(): number {
   const runtime = useRuntime();
@@ -29,40 +13,6 @@ export function useUnreadAlertCount(): number {
       runtime.branches
         .getState()
         .branches.reduce((count, branch) => count + getUnreadIds(branch).length, 0),
-  );
-}
-
-function watchAlertHistory(stores: CoreStores, onChange: (history: AlertHistory) => void) {
-  const { branches, device, settings } = stores;
-  // Leaves out the rest of the pairing, which changes with every poll.
-  const selectInputs = () =>
-    branches
-      .getState()
-      .branches.flatMap(({ pairing, alertLog, cache }) => [
-        pairing.profile,
-        pairing.largeSaleThreshold,
-        alertLog,
-        cache.getCollection('alerts'),
-        getBusinessDate(device.getState().now, pairing.profile),
-        settings.getState().alerts,
-      ]);
-
-  return runStoreEffect(
-    [device, settings, { subscribe: (listener) => subscribeToAlerts(stores, listener) }],
-    selectInputs,
-    () => {
-      const controller = new AbortController();
-      const sources = branches.getState().branches;
-      const isComplete = sources.every(({ cache }) => cache.getCollection('alerts').isComplete);
-      function publishHistory(history: AlertHistory): void {
-        if (!controller.signal.aborted) onChange(history);
-      }
-      loadAlertDays(sources, settings.getState().alerts, device.getState().now).then(
-        (days) => publishHistory({ status: 'ready', days, isComplete }),
-        () => publishHistory({ status: 'error' }),
-      );
-      return () => controller.abort();
-    },
   );
 }
 

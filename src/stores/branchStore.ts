@@ -20,7 +20,7 @@ export interface PairedBranch {
   connection: BranchConnection;
 }
 
-export interface BranchState {
+interface BranchState {
   branches: PairedBranch[];
   loadBranches(): Promise<void>;
   /** Adds the branch, or replaces its token. Rejects when the phone cannot store the pairing. */
@@ -35,8 +35,6 @@ export interface BranchState {
   flushUnpairQueue(): Promise<void>;
 }
 
-export type BranchStore = ReturnType<typeof createBranchStore>;
-
 export function findBranch(state: BranchState, branchId: string | null): PairedBranch | undefined {
   return state.branches.find(({ id }) => id === branchId);
 }
@@ -48,14 +46,14 @@ export function findActiveBranch(state: BranchState, activeBranchId: string | nu
 
 export function createBranchStore(services: Services) {
   const { backend, keyValueStore } = services;
-  const memory = createMemoryCache();
+  const memoryCache = createMemoryCache();
   const tokens = createDeviceTokens(services);
   const createConnection = (branchId: string, customToken?: string) =>
     createBranchConnection(backend, tokens, branchId, customToken);
 
   async function openBranch(pairing: Pairing, customToken?: string): Promise<PairedBranch> {
     const { id } = pairing.profile;
-    const cache = await openBranchCache(services, memory, id);
+    const cache = await openBranchCache(services, memoryCache, id);
     const alertLog = await loadAlertLog(keyValueStore, id);
     return { id, pairing, alertLog, cache, connection: createConnection(id, customToken) };
   }
@@ -65,7 +63,9 @@ export function createBranchStore(services: Services) {
 
     function updateBranch(id: string, changes: Partial<PairedBranch>): void {
       const { branches } = get();
-      set({ branches: branches.map((each) => (each.id === id ? { ...each, ...changes } : each)) });
+      set({
+        branches: branches.map((branch) => (branch.id === id ? { ...branch, ...changes } : branch)),
+      });
     }
 
     return {
@@ -86,9 +86,10 @@ export function createBranchStore(services: Services) {
         const pairing = createPairing(branch, findBranch(get(), branch.id)?.pairing);
         await savePairing(keyValueStore, pairing);
 
-        const previous = findBranch(get(), branch.id);
-        if (previous) {
-          previous.connection.close();
+        // Looked up again, because the list can change during the save.
+        const existingBranch = findBranch(get(), branch.id);
+        if (existingBranch) {
+          existingBranch.connection.close();
           updateBranch(branch.id, {
             pairing,
             connection: createConnection(branch.id, customToken),

@@ -1,51 +1,42 @@
 import { coalesceCalls } from '@/lib/coalesceCalls';
-import { isRevocation, type BranchConnection } from '@/pairing/branchConnection';
-import { getRetryDelayMs } from '@/sync/retryDelay';
+import type { BranchConnection } from '@/pairing/branchConnection';
 
-import { findBranch, type PairedBranch } from './branchStore';
-import { markRevoked, type CoreStores } from './coreStores';
-
-const MAX_RETRY_DELAY_MS = 60_000;
+import type { PairedBranch } from './branchStore';
+import { getPairedBranch, type CoreStores } from './coreStores';
 
 /** Resolves when a run that started after this call has ended. Never rejects. */
 export type BranchTask = (branchId: string) => Promise<void>;
 
+interface TaskHandlers {
+  /** Must not reject. */
+  runTask(branch: PairedBranch): Promise<void>;
+  /** Called when the branch's connection closes. */
+  resetState(branchId: string): void;
+}
+
 /**
- * Wraps `task` so that it has one run at a time for each branch. A failed run is retried with
- * backoff while the phone is online and the branch's connection is open.
+ * Creates a task that has one run at a time for each branch, and skips a revoked or unpaired one.
+ * Runs are queued by connection, so that a new connection never waits for a run on a closed one.
  */
 export function createBranchTask(
   stores: CoreStores,
-  task: (branch: PairedBranch) => Promise<void>,
+  { runTask, resetState }: TaskHandlers,
 ): BranchTask {
   const runners = new WeakMap<BranchConnection, () => Promise<void>>();
 
   function createRunner({ id, connection: { signal } }: PairedBranch) {
-    let failureCount = 0;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    signal.addEventListener('abort', () => clearTimeout(retryTimer));
-
-    const runTask = coalesceCalls(async () => {
-      clearTimeout(retryTimer);
-      const branch = findBranch(stores.branches.getState(), id);
-      if (!branch || branch.pairing.isRevoked || signal.aborted) return;
-      try {
-        await task(branch);
-        failureCount = 0;
-      } catch (error) {
-        if (isRevocation(error)) return markRevoked(stores, branch);
-        if (signal.aborted || !stores.device.getState().isOnline) return;
-        retryTimer = setTimeout(runTask, getRetryDelayMs(++failureCount, MAX_RETRY_DELAY_MS));
-      }
+    signal.addEventListener('abort', () => resetState(id));
+    return coalesceCalls(async () => {
+      const branch = getPairedBranch(stores, id);
+      if (branch && !branch.pairing.isRevoked && !signal.aborted) await runTask(branch);
     });
-    return runTask;
   }
 
   return async (branchId) => {
-    const branch = findBranch(stores.branches.getState(), branchId);
+    const branch = getPairedBranch(stores, branchId);
     if (!branch) return;
-    const runTask = runners.get(branch.connection) ?? createRunner(branch);
-    runners.set(branch.connection, runTask);
-    await runTask();
+    const requestRun = runners.get(branch.connection) ?? createRunner(branch);
+    runners.set(branch.connection, requestRun);
+    await requestRun();
   };
 }

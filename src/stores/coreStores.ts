@@ -1,7 +1,7 @@
 import type { Services } from '@/services';
 import type { SyncContext } from '@/sync/syncContext';
 
-import { createBranchStore, findActiveBranch, type PairedBranch } from './branchStore';
+import { createBranchStore, findActiveBranch, findBranch, type PairedBranch } from './branchStore';
 import { createDeviceStore } from './deviceStore';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
@@ -18,6 +18,13 @@ export function createCoreStores(services: Services) {
     settings: createSettingsStore(services.keyValueStore, toasts),
     branches: createBranchStore(services),
   };
+}
+
+export function getPairedBranch(
+  { branches }: CoreStores,
+  branchId: string,
+): PairedBranch | undefined {
+  return findBranch(branches.getState(), branchId);
 }
 
 export function getActiveBranch({ branches, settings }: CoreStores): PairedBranch | undefined {

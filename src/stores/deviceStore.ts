@@ -11,7 +11,7 @@ interface DeviceState {
   now: number;
 }
 
-export type DeviceStore = ReturnType<typeof createDeviceStore>;
+type DeviceStore = ReturnType<typeof createDeviceStore>;
 
 export function createDeviceStore() {
   return createStore<DeviceState>()(() => ({

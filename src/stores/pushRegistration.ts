@@ -1,6 +1,7 @@
-import { createBranchTask, type BranchTask } from './branchTask';
 import type { PairedBranch } from './branchStore';
+import type { BranchTask } from './branchTask';
 import type { CoreStores } from './coreStores';
+import { createRetryingTask } from './retryingTask';
 import { runStoreEffect } from './storeEffect';
 
 function needsRegistration({ pairing }: PairedBranch): boolean {
@@ -22,7 +23,7 @@ async function registerPush({ branches, services }: CoreStores, branch: PairedBr
 
 /** The task makes no request for a branch whose threshold the server already holds. */
 export function createRegistrationTask(stores: CoreStores): BranchTask {
-  return createBranchTask(stores, (branch) => registerPush(stores, branch));
+  return createRetryingTask(stores, (branch) => registerPush(stores, branch));
 }
 
 /** Registers each new pairing and each changed threshold as soon as the phone is online. */

@@ -8,7 +8,7 @@ import { listenToBranches } from './branchListeners';
 import { createCoreStores, type CoreStores } from './coreStores';
 import { runClock } from './deviceStore';
 import { createRegistrationTask, registerPushWhenOnline } from './pushRegistration';
-import { runStoreEffect } from './storeEffect';
+import { combineCleanups, runStoreEffect } from './storeEffect';
 import { syncIfLive, syncOnActivation, syncOnTimer } from './syncScheduler';
 import { createSyncStore } from './syncStore';
 
@@ -42,7 +42,7 @@ export function createRuntime(services: Services) {
 
   /** Starts the timers and listeners of the open app, after `loadState`. Returns their cleanup. */
   function startEffects(): () => void {
-    const cleanups = [
+    return combineCleanups([
       runClock(stores.device),
       syncOnActivation(stores, sync),
       syncOnTimer(stores, sync),
@@ -54,8 +54,7 @@ export function createRuntime(services: Services) {
       registerPushWhenOnline(stores, registerBranch),
       flushUnpairQueueWhenOnline(stores),
       scheduleBackgroundJob(stores),
-    ];
-    return () => cleanups.forEach((cleanup) => cleanup());
+    ]);
   }
 
   services.network.onChange(setOnline);

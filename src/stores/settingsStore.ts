@@ -9,13 +9,11 @@ import type { ToastStore } from './toastStore';
 
 const STORAGE_KEY = 'settings';
 
-export interface SettingsState extends Settings {
+interface SettingsState extends Settings {
   loadSettings(): Promise<void>;
   /** Applies `changes` at once, and shows a toast when they cannot be saved. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
-
-export type SettingsStore = ReturnType<typeof createSettingsStore>;
 
 export function createSettingsStore(storage: KeyValueStore, toasts: ToastStore) {
   return createStore<SettingsState>()((set, get) => ({

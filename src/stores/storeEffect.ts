@@ -2,6 +2,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 type Cleanup = () => void;
 
+export function combineCleanups(cleanups: Cleanup[]): Cleanup {
+  return () => cleanups.forEach((cleanup) => cleanup());
+}
+
 /**
  * The counterpart of React's `useEffect` for stores. Runs `effect` now, and again whenever the
  * result of `selectInputs` changes under shallow comparison. `effect` must not change its own
@@ -23,9 +27,9 @@ export function runStoreEffect<Inputs>(
     cleanup = effect(inputs);
   }
 
-  const subscriptions = stores.map((store) => store.subscribe(checkInputs));
+  const unsubscribeAll = combineCleanups(stores.map((store) => store.subscribe(checkInputs)));
   return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribeAll();
     cleanup?.();
   };
 }

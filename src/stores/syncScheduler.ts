@@ -31,7 +31,7 @@ export function syncOnActivation(stores: CoreStores, sync: SyncStore): () => voi
   );
 }
 
-/** Retries a failed pass with backoff and schedules the next poll after a good pass. */
+/** Retries a failed pass with backoff and schedules the next poll after a successful one. */
 export function syncOnTimer(stores: CoreStores, sync: SyncStore): () => void {
   function getNextPass(): { branchId: string; delayMs: number } | null {
     const branchId = getScheduledBranch(stores)?.id;
@@ -58,6 +58,7 @@ export function syncOnTimer(stores: CoreStores, sync: SyncStore): () => void {
 /** Handles a change of the branch document. The sync store coalesces a burst of them. */
 export function syncIfLive(stores: CoreStores, sync: SyncStore, branchId: string): void {
   const isLive = stores.settings.getState().syncMode === 'live';
-  if (isLive && getScheduledBranch(stores)?.id === branchId)
+  if (isLive && getScheduledBranch(stores)?.id === branchId) {
     void sync.getState().syncBranch(branchId);
+  }
 }

@@ -1,27 +1,32 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { coalesceCalls } from '@/lib/coalesceCalls';
-import { isRevocation, type BranchConnection } from '@/pairing/branchConnection';
+import { isRevocation } from '@/pairing/branchConnection';
 import { runSyncPass } from '@/sync/runSyncPass';
 import type { LoadProgress } from '@/sync/syncContext';
 import { branchProfileSchema } from '@contract/branch';
 import type { CollectionName } from '@contract/collections';
 
-import { findBranch, type PairedBranch } from './branchStore';
-import { createSyncContext, getActiveBranch, markRevoked, type CoreStores } from './coreStores';
+import type { PairedBranch } from './branchStore';
+import { createBranchTask, type BranchTask } from './branchTask';
+import {
+  createSyncContext,
+  getActiveBranch,
+  getPairedBranch,
+  markRevoked,
+  type CoreStores,
+} from './coreStores';
 
 export interface SyncActivity {
   isSyncing: boolean;
-  /** The number of passes that failed in a row while the phone was online. */
+  /** The number of passes that failed consecutively while the phone was online. */
   failureCount: number;
   progress: Partial<Record<CollectionName, LoadProgress>>;
 }
 
-export interface SyncState {
+interface SyncState {
   activityByBranchId: Record<string, SyncActivity>;
-  /** Resolves when a pass that started after this call has ended. Never rejects. */
-  syncBranch(branchId: string): Promise<void>;
+  syncBranch: BranchTask;
 }
 
 export type SyncStore = ReturnType<typeof createSyncStore>;
@@ -34,13 +39,14 @@ export function getSyncActivity(state: SyncState, branchId: string): SyncActivit
 
 export function createSyncStore(stores: CoreStores) {
   const { branches, device, settings, toasts } = stores;
-  const passRunners = new WeakMap<BranchConnection, () => Promise<void>>();
 
   return createStore<SyncState>()((set, get) => {
     function updateActivity(branchId: string, changes: Partial<SyncActivity>): void {
       const activity = { ...getSyncActivity(get(), branchId), ...changes };
       set({ activityByBranchId: { ...get().activityByBranchId, [branchId]: activity } });
     }
+
+    const resetActivity = (branchId: string) => updateActivity(branchId, IDLE_ACTIVITY);
 
     async function runPass(branch: PairedBranch): Promise<void> {
       const { id, connection } = branch;
@@ -58,7 +64,7 @@ export function createSyncStore(stores: CoreStores) {
 
       // An unchanged profile keeps its identity, so that an idle poll renders no list again.
       const profile = branchProfileSchema.parse(document);
-      const isSameProfile = shallow(profile, findBranch(branches.getState(), id)?.pairing.profile);
+      const isSameProfile = shallow(profile, getPairedBranch(stores, id)?.pairing.profile);
       await branches.getState().updatePairing(id, {
         lastSyncAt,
         lastPublishedAt: document.lastPublishedAt,
@@ -69,7 +75,7 @@ export function createSyncStore(stores: CoreStores) {
     /** Tells the user of `error` where needed, and returns the branch's new `failureCount`. */
     function reportFailure(branch: PairedBranch, error: unknown): number {
       if (isRevocation(error)) markRevoked(stores, branch);
-      // A banner already explains both of these.
+      // A revoked branch and an offline phone each have a banner, so they need no toast.
       if (isRevocation(error) || !device.getState().isOnline) return 0;
 
       const { failureCount } = getSyncActivity(get(), branch.id);
@@ -81,30 +87,21 @@ export function createSyncStore(stores: CoreStores) {
       return failureCount + 1;
     }
 
-    function createPassRunner(branch: PairedBranch): () => Promise<void> {
-      const { signal } = branch.connection;
-      signal.addEventListener('abort', () => updateActivity(branch.id, IDLE_ACTIVITY));
-      return coalesceCalls(async () => {
-        if (signal.aborted) return;
-        updateActivity(branch.id, { isSyncing: true });
-        const failureCount = await runPass(branch).then(
-          () => 0,
-          (error: unknown) => (signal.aborted ? 0 : reportFailure(branch, error)),
-        );
-        if (!signal.aborted) updateActivity(branch.id, { ...IDLE_ACTIVITY, failureCount });
-      });
+    async function runTrackedPass(branch: PairedBranch): Promise<void> {
+      const { id, connection } = branch;
+      updateActivity(id, { isSyncing: true });
+      try {
+        await runPass(branch);
+        if (!connection.signal.aborted) resetActivity(id);
+      } catch (error) {
+        if (connection.signal.aborted) return;
+        updateActivity(id, { ...IDLE_ACTIVITY, failureCount: reportFailure(branch, error) });
+      }
     }
 
     return {
       activityByBranchId: {},
-
-      async syncBranch(branchId) {
-        const branch = findBranch(branches.getState(), branchId);
-        if (!branch || branch.pairing.isRevoked) return;
-        const runCoalescedPass = passRunners.get(branch.connection) ?? createPassRunner(branch);
-        passRunners.set(branch.connection, runCoalescedPass);
-        await runCoalescedPass();
-      },
+      syncBranch: createBranchTask(stores, { runTask: runTrackedPass, resetState: resetActivity }),
     };
   });
 }

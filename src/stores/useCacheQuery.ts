@@ -32,6 +32,7 @@ export function useCacheQuery<Params, Data>(
   params: Params,
 ): QueryResult<Data> {
   const { cache } = useBranch();
+  // Callers build `params` on every render, so the effect depends on its JSON text instead.
   const paramsText = JSON.stringify({ params });
   const versions = useCacheIndex(({ collections }) =>
     query.collections.flatMap((name) => [
@@ -45,6 +46,7 @@ export function useCacheQuery<Params, Data>(
   });
   const [outcome, setOutcome] = useState<Outcome<Data> | null>(null);
   const [retryCount, setRetryCount] = useState(0);
+  // A cleared cache discards the result, which would otherwise reappear with the next sync.
   if (!hasCache && outcome) setOutcome(null);
 
   useEffect(() => {

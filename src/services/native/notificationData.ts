@@ -1,9 +1,6 @@
-import { z } from 'zod';
+import { branchIdSchema } from '@contract/fields';
 
-import { branchIdSchema, dateSchema, idSchema, instantSchema } from '@contract/fields';
-import { ALERT_TYPES } from '@contract/records';
-
-import type { AlertTarget } from '../push';
+import { alertTargetSchema, type AlertTarget } from '../push';
 
 export interface NotificationData {
   /** Unique to one display of a notification. A tap dismisses it, so this also identifies the tap. */
@@ -11,14 +8,7 @@ export interface NotificationData {
   target: AlertTarget | null;
 }
 
-const targetSchema = z.object({
-  branchId: branchIdSchema,
-  alertId: z.string().min(1),
-  type: z.enum(ALERT_TYPES),
-  refId: idSchema,
-  updatedAt: instantSchema,
-  businessDate: dateSchema.optional(),
-});
+const targetSchema = alertTargetSchema.extend({ branchId: branchIdSchema });
 
 export function serializeNotificationData(target: AlertTarget | null): Record<string, string> {
   // Notifee rejects an undefined value.
