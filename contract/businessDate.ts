@@ -24,13 +24,12 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return moment.utc(new Date(date)).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
+/** For callers that run in loops and apply the offset directly, because creating a moment is slow. */
 function getZone(timeZone: string): moment.MomentZone {
   const zone = moment.tz.zone(timeZone);
   if (!zone) throw new Error(`timeZone "${timeZone}" is unknown`);
   return zone;
 }
-
-// These two run in loops. They apply the zone's offset directly, because creating a moment is slow.
 
 /** Returns the wall-clock time in `timeZone`: "2027-01-08 15:31:00". */
 export function formatLocalTime(time: Instant, timeZone: string): string {

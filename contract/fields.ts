@@ -8,7 +8,7 @@ export type Instant = string;
 export type IsoDate = string;
 
 export const DECIMAL_PATTERN = /^-?\d{1,13}(\.\d{1,6})?$/;
-export const MAX_ID_LENGTH = 128;
+const MAX_ID_LENGTH = 128;
 
 export const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
 export const decimalSchema = z.string().regex(DECIMAL_PATTERN);

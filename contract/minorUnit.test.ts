@@ -6,6 +6,6 @@ it.each([
   ['0.005', 'USD', false],
   ['0.004', 'KWD', false],
   ['0.4', 'JPY', true],
-])('%s %s rounds to zero: %s', (amount, currency, expected) => {
+])('reports whether %s %s rounds to zero: %s', (amount, currency, expected) => {
   expect(roundsToZero(amount, currency)).toBe(expected);
 });

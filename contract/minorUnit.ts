@@ -2,15 +2,18 @@ import Big from 'big.js';
 
 import type { Decimal } from './fields';
 
-const fractionDigitCounts = new Map<string, number | undefined>();
+/** A cache by currency, because building an Intl.NumberFormat is slow. */
+const fractionDigitCounts = new Map<string, number>();
 
-/** Caches by `currency`, because building an Intl.NumberFormat is slow. */
-function getFractionDigitCount(currency: string): number | undefined {
-  if (!fractionDigitCounts.has(currency)) {
+/** Returns the number of digits in the minor unit of `currency`: 2 for USD, 0 for JPY. */
+export function getFractionDigitCount(currency: string): number {
+  let digitCount = fractionDigitCounts.get(currency);
+  if (digitCount === undefined) {
     const formatter = new Intl.NumberFormat('en', { style: 'currency', currency });
-    fractionDigitCounts.set(currency, formatter.resolvedOptions().maximumFractionDigits);
+    digitCount = formatter.resolvedOptions().maximumFractionDigits ?? 0;
+    fractionDigitCounts.set(currency, digitCount);
   }
-  return fractionDigitCounts.get(currency);
+  return digitCount;
 }
 
 /** Returns true when `amount` is 0 in the minor unit of `currency`, so that nobody can pay it. */

@@ -88,12 +88,12 @@ export function createPosDateSchema(timeZone: string) {
     .describe('A date such as "2027-01-08", or its midnight as an ISO 8601 datetime.');
 }
 
-/** Outputs both readings of a report point's `date`, because its report determines which applies. */
+/** Parses a report point's `date` as both a date and an instant. Its report selects one of them. */
 export function createPosPointDateSchema(timeZone: string) {
-  const readings = { date: dateSchema, instant: instantSchema.nullable(), isMidnight: z.boolean() };
+  const shape = { date: dateSchema, instant: instantSchema.nullable(), isMidnight: z.boolean() };
   return z
     .string(POINT_DATE_MESSAGE)
     .transform((text) => parseDateOrDatetime(text.trim(), timeZone))
-    .pipe(z.object(readings, POINT_DATE_MESSAGE))
+    .pipe(z.object(shape, POINT_DATE_MESSAGE))
     .describe('A date or an ISO 8601 datetime. Only the period "today" keeps the time.');
 }

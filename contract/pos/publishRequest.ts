@@ -20,19 +20,19 @@ export function createPublishRequestSchema({ timeZone }: Pick<BranchProfile, 'ti
     decimal: posDecimalSchema,
     datetime: createPosDatetimeSchema(timeZone),
   });
-  const owner = { branchId: z.string().nullish() };
+  const branchIdField = { branchId: z.string().nullish() };
   const date = createPosDateSchema(timeZone);
   const pointSchema = records.reports.shape.series.element.extend({
     date: createPosPointDateSchema(timeZone),
   });
   const reportSchema = records.reports
-    .extend({ ...owner, series: z.array(pointSchema) })
+    .extend({ ...branchIdField, series: z.array(pointSchema) })
     .transform(({ series, ...report }) => {
       // A single point at midnight is the total of its day, not of its first hour.
       const isHourly =
         report.period === 'today' && (series.length > 1 || !series[0]?.date.isMidnight);
-      const points = series.map(({ date: readings, ...amounts }) => ({
-        date: isHourly && readings.instant ? readings.instant : readings.date,
+      const points = series.map(({ date: parsedDate, ...amounts }) => ({
+        date: isHourly && parsedDate.instant ? parsedDate.instant : parsedDate.date,
         ...amounts,
       }));
       return { ...report, series: points };
@@ -40,15 +40,15 @@ export function createPublishRequestSchema({ timeZone }: Pick<BranchProfile, 'ti
 
   return z.strictObject({
     isBackfill: z.boolean().nullish().describe('A history upload, which derives no alerts.'),
-    snapshot: records.snapshot.extend({ ...owner, date }).nullish(),
-    sales: z.array(records.sales.extend(owner)).nullish(),
-    products: z.array(records.products.extend(owner)).nullish(),
-    accounts: z.array(records.accounts.extend(owner)).nullish(),
-    cashflow: z.array(records.cashflow.extend({ ...owner, date })).nullish(),
-    parties: z.array(records.parties.extend(owner)).nullish(),
-    ledger: z.array(records.ledger.extend(owner)).nullish(),
+    snapshot: records.snapshot.extend({ ...branchIdField, date }).nullish(),
+    sales: z.array(records.sales.extend(branchIdField)).nullish(),
+    products: z.array(records.products.extend(branchIdField)).nullish(),
+    accounts: z.array(records.accounts.extend(branchIdField)).nullish(),
+    cashflow: z.array(records.cashflow.extend({ ...branchIdField, date })).nullish(),
+    parties: z.array(records.parties.extend(branchIdField)).nullish(),
+    ledger: z.array(records.ledger.extend(branchIdField)).nullish(),
     reports: z.array(reportSchema).nullish(),
-    alerts: z.array(records.alerts.extend(owner)).nullish(),
+    alerts: z.array(records.alerts.extend(branchIdField)).nullish(),
     deletedIds: z
       .partialRecord(z.enum(COLLECTION_NAMES).exclude(['snapshot']), z.array(idSchema).nullish())
       .nullish(),

@@ -19,6 +19,8 @@ export const deviceSummarySchema = z.object({
   lastSignInAt: instantSchema,
 });
 
+export const deviceListSchema = z.object({ devices: z.array(deviceSummarySchema) });
+
 const issueSchema = z.object({ path: z.string(), message: z.string() });
 
 const errorCodeSchema = z.enum([

@@ -94,8 +94,9 @@ function parseCredentials(data: unknown): DeviceClaims {
 
 function getCallerClaims(auth: Request['auth']): DeviceClaims {
   const result = deviceClaimsSchema.safeParse(auth?.token);
-  if (!result.success)
+  if (!result.success) {
     throw new HttpsError('unauthenticated', 'The caller is not a signed-in device');
+  }
   return result.data;
 }
 

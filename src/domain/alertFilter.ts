@@ -15,7 +15,7 @@ export const ALERT_CATEGORIES: Record<AlertType, AlertCategory> = {
   largeSale: 'largeSale',
 };
 
-export interface AlertFilter {
+interface AlertFilter {
   toggles: Settings['alerts'];
   /** This phone's effective large-sale threshold. */
   threshold: Decimal | null;

@@ -1,7 +1,7 @@
 /** Exceeds a large store's sales of one day, the period in which the server rewrites an alert. */
 export const MAX_LOGGED_ID_COUNT = 2000;
 
-/** The ids of the alerts that this phone has announced for one branch, oldest first. */
+/** The ids of one branch's alerts that this phone has delivered to the user, oldest first. */
 export interface AlertLog {
   unreadIds: string[];
   readIds: string[];

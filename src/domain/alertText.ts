@@ -18,8 +18,9 @@ export function describeAlert(
   format: MoneyFormat,
 ): { title: string; detail: string } {
   const label = ALERT_TYPE_LABELS[type];
-  if (subject && type === 'dueSettled')
+  if (subject && type === 'dueSettled') {
     return { title: `${subject} settled their balance`, detail: label };
+  }
   if (!subject || amount === null) return { title: title.trim() || label, detail: label };
 
   if (type === 'lowStock') {

@@ -1,9 +1,10 @@
 import Big from 'big.js';
 
 import { DECIMAL_PATTERN, type Decimal } from '@contract/fields';
+import { getFractionDigitCount } from '@contract/minorUnit';
 
+import { convertToAsciiDigits } from './asciiDigits';
 import { formatQuantity, type MoneyFormat } from './numberFormat';
-import { convertToAsciiDigits } from './search';
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 /** "500.-" and "500,–" denote a whole amount. */
@@ -11,6 +12,12 @@ const WHOLE_AMOUNT_SUFFIX = /(\d)[.,][-–]+$/;
 const NEGATIVE_NOTATION = /^[-−–]|[-−–]$|^\(.*\)$/;
 /** Digits without groups, in groups of three, or in Indian groups such as "11 23 000". */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}( \d{3})+|[1-9]\d?( \d{2})+ \d{3})$/;
+
+interface ParsedNumber {
+  value: Big;
+  /** As typed, trailing zeros included. */
+  fractionDigitCount: number;
+}
 
 function normalizeInput(text: string): string {
   return convertToAsciiDigits(text.normalize('NFKC'))
@@ -31,7 +38,7 @@ function listCurrencySymbols({ locale, currency }: MoneyFormat): string[] {
 }
 
 /** Returns null when `text` is not a number with that `decimalSeparator`. */
-function parseNumber(text: string, decimalSeparator: string) {
+function parseNumber(text: string, decimalSeparator: string): ParsedNumber | null {
   const [integerText = '', fraction = '', ...extraParts] = text.split(decimalSeparator);
   const integer = integerText.replace(/[.,]/g, ' ');
   const isValid =
@@ -44,6 +51,31 @@ function parseNumber(text: string, decimalSeparator: string) {
 /** Returns true when `locale` groups digits with a point or a comma, not a space or an apostrophe. */
 function hasPunctuatedGroups(locale: string): boolean {
   return /[.,]/.test(formatQuantity('1000000', locale));
+}
+
+/**
+ * A text such as "1.000" parses both as a decimal and as a grouped integer. Returns a message for
+ * the user when the currency's minor unit makes `localeResult` doubtful, and otherwise null.
+ */
+function describeAmbiguity(
+  localeResult: ParsedNumber,
+  fallbackResult: ParsedNumber,
+  { locale, currency }: MoneyFormat,
+): string | null {
+  if (localeResult.value.eq(fallbackResult.value)) return null;
+  const isDecimalInLocale = localeResult.value.lt(fallbackResult.value);
+  const decimalResult = isDecimalInLocale ? localeResult : fallbackResult;
+  const integerResult = isDecimalInLocale ? fallbackResult : localeResult;
+
+  const fitsCurrency = decimalResult.fractionDigitCount <= getFractionDigitCount(currency);
+  const isAmbiguous = isDecimalInLocale
+    ? !fitsCurrency
+    : fitsCurrency && !hasPunctuatedGroups(locale);
+  if (!isAmbiguous) return null;
+
+  const decimalText = formatQuantity(decimalResult.value.toFixed(), locale);
+  const integerText = integerResult.value.toFixed();
+  return `This could mean ${decimalText} or ${integerText}. Leave out the thousands separator.`;
 }
 
 /** Parses a typed or pasted amount of 0 or more. `error` is a message for the user. */
@@ -70,28 +102,14 @@ export function parseAmountInput(
     return { error: `Check the separators. Write it like ${formatQuantity('12500', locale)}.` };
   }
 
-  const { maximumFractionDigits = 0 } = new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency,
-  }).resolvedOptions();
-  if (localeResult && fallbackResult && !localeResult.value.eq(fallbackResult.value)) {
-    const [decimalResult, integerResult] = localeResult.value.lt(fallbackResult.value)
-      ? [localeResult, fallbackResult]
-      : [fallbackResult, localeResult];
-    const fitsCurrency = decimalResult.fractionDigitCount <= maximumFractionDigits;
-    const isAmbiguous =
-      decimalResult === localeResult ? !fitsCurrency : fitsCurrency && !hasPunctuatedGroups(locale);
-    if (isAmbiguous) {
-      const decimalText = formatQuantity(decimalResult.value.toFixed(), locale);
-      const integerText = integerResult.value.toFixed();
-      return {
-        error: `This could mean ${decimalText} or ${integerText}. Leave out the thousands separator.`,
-      };
-    }
-  }
+  const ambiguity =
+    localeResult && fallbackResult && describeAmbiguity(localeResult, fallbackResult, format);
+  if (ambiguity) return { error: ambiguity };
+
+  const fractionDigitCount = getFractionDigitCount(currency);
   const { value } = number;
-  if (!value.round(maximumFractionDigits).eq(value)) {
-    const limit = maximumFractionDigits === 0 ? 'no' : `at most ${maximumFractionDigits}`;
+  if (!value.round(fractionDigitCount).eq(value)) {
+    const limit = fractionDigitCount === 0 ? 'no' : `at most ${fractionDigitCount}`;
     return { error: `${currency} amounts have ${limit} decimal places.` };
   }
   const amount = value.toFixed();

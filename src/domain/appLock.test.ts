@@ -7,7 +7,7 @@ it.each([
   ['a network time correction', 9500, 10_000, false],
   ['a clock set before the start', -3_600_000, 5000, true],
   ['a clock set back to just after the start', 10_000, 600_000, true],
-])('handles %s', (_, wallMs, monotonicMs, expected) => {
+])('decides whether to lock after %s', (_, wallMs, monotonicMs, expected) => {
   expect(hasLockTimeoutElapsed({ wallMs: 0, monotonicMs: 0 }, { wallMs, monotonicMs })).toBe(
     expected,
   );

@@ -3,7 +3,7 @@ const LOCK_TIMEOUT_MS = 60_000;
 const CLOCK_TOLERANCE_MS = 2000;
 
 /** The user can set the wall clock, and the monotonic clock stops while the phone sleeps. */
-export interface ClockReading {
+interface ClockReading {
   wallMs: number;
   monotonicMs: number;
 }

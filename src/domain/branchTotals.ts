@@ -7,13 +7,13 @@ import { getPercent } from './percent';
 
 export type DaySales = Pick<DashboardSnapshot, 'date' | 'salesTotal' | 'salesCount'>;
 
-export interface BranchSales {
+interface BranchSales {
   id: string;
   name: string;
   currency: string;
   /** The store's current day. */
   today: IsoDate;
-  /** True when the branch is stale or revoked, or its desktop is silent. */
+  /** True when the branch is stale or revoked, or its desktop's heartbeat has timed out. */
   isOutdated: boolean;
   sales: DaySales | null;
 }

@@ -65,9 +65,13 @@ export function buildSection(parties: readonly Party[], status: BalanceStatus): 
 /** Lists the parties that match `searchText`: those with dues, in credit, then settled. */
 export function listDuesRows(sections: DuesSections, searchText: string): DuesRow[] {
   const terms = parseSearchTerms(searchText);
-  const rows: DuesRow[] = [...filterByTerms(sections.owed.items, terms)];
-  return (['credit', 'settled'] as const).reduce((previousRows, status) => {
+  function listSectionRows(status: 'credit' | 'settled'): DuesRow[] {
     const matches = filterByTerms(sections[status].items, terms);
-    return matches.length > 0 ? previousRows.concat(status, matches) : previousRows;
-  }, rows);
+    return matches.length > 0 ? [status, ...matches] : [];
+  }
+  return [
+    ...filterByTerms(sections.owed.items, terms),
+    ...listSectionRows('credit'),
+    ...listSectionRows('settled'),
+  ];
 }

@@ -15,7 +15,7 @@ it.each([
   ['14:30', 600, 'ok'],
   ['14:29', 600, 'stale'],
   ['23:00', 60, 'stale'],
-])('at 15:00, a sync at %s with an interval of %d s is %s', (time, intervalSec, expected) => {
+])('rates a sync at %s with an interval of %d s as %s at 15:00', (time, intervalSec, expected) => {
   const lastSyncAt = toInstant(`2027-01-08T${time}`);
 
   expect(getBranchStatus({ isRevoked: false, lastSyncAt }, intervalSec, now)).toBe(expected);
@@ -24,7 +24,7 @@ it.each([
 it.each([
   ['11:00', true],
   ['14:45', false],
-])('at a 15:00 sync, a desktop last seen at %s is silent: %s', (time, expected) => {
+])('reports whether a heartbeat at %s has timed out at a 15:00 sync: %s', (time, expected) => {
   const lastSyncAt = toInstant('2027-01-08T15:00');
   const lastPublishedAt = toInstant(`2027-01-08T${time}`);
 

@@ -39,7 +39,7 @@ it.each([
   ['-0.001', false],
   ['-0.005', true],
   ['3', false],
-])('isDisplayedAsNegative(%s) is %s', (value, expected) => {
+])('reports whether %s is displayed as negative: %s', (value, expected) => {
   expect(isDisplayedAsNegative(value, usd)).toBe(expected);
 });
 

@@ -33,19 +33,21 @@ function roundDecimal(value: Decimal, locale: string, options: Intl.NumberFormat
 /** Formats a power of ten of the same length, and then fills in the digits that a double would lose. */
 function formatLongDecimal(value: Big, locale: string, options: Intl.NumberFormatOptions): string {
   const { minimumFractionDigits = 0 } = getFormatter(locale, options).formatter.resolvedOptions();
-  const fractionDigits = Math.max(minimumFractionDigits, value.c.length - value.e - 1);
+  const { s: sign, c: coefficient, e: exponent } = value;
+  const fractionDigits = Math.max(minimumFractionDigits, coefficient.length - exponent - 1);
   const digits = [...value.abs().toFixed(fractionDigits).replace('.', '')];
   const { formatter } = getFormatter(locale, { ...options, minimumFractionDigits: fractionDigits });
   const digitFormatter = getFormatter(locale, {}).formatter;
   return formatter
-    .format(Number(`${value.s}e${value.e}`))
+    .format(Number(`${sign}e${exponent}`))
     .replace(/\p{Nd}/gu, () => digitFormatter.format(Number(digits.shift())));
 }
 
 function formatDecimal(value: Decimal, locale: string, options: Intl.NumberFormatOptions): string {
   const rounded = roundDecimal(value, locale, options);
+  const integerDigitCount = rounded.e + 1;
   const text =
-    rounded.e < MAX_EXACT_INTEGER_DIGITS
+    integerDigitCount <= MAX_EXACT_INTEGER_DIGITS
       ? getFormatter(locale, options).formatter.format(rounded.toNumber())
       : formatLongDecimal(rounded, locale, options);
   return text.replace('-', '−');

@@ -15,7 +15,7 @@ const DAYS_PER_WEEK = 7;
 const CUTOFF_TOLERANCE_MS = 60_000;
 
 /** The total of one day after each of its sales, oldest first. */
-export type RunningTotals = readonly { time: Instant; total: Big }[];
+type RunningTotals = readonly { time: Instant; total: Big }[];
 
 export interface PaceParams extends BusinessCalendar {
   date: IsoDate;
@@ -43,8 +43,8 @@ export function getBaselineDate(date: IsoDate): IsoDate {
 }
 
 /**
- * Returns the time of the data. `lastPublishedAt` is from the last finished sync, so a snapshot
- * that is newer came with an unfinished one, which may not have cached the matching sales.
+ * Returns the time up to which the day's sales are cached. `lastPublishedAt` is from the last
+ * finished sync, so a newer snapshot came with an unfinished one, which may lack its sales.
  */
 export function getCutoffTime(
   { generatedAt, updatedAt }: Pick<DashboardSnapshot, 'generatedAt' | 'updatedAt'>,
@@ -93,6 +93,16 @@ function getSalesSpan(runningTotals: RunningTotals, hours: readonly Instant[]): 
   );
 }
 
+/** Returns the same wall-clock time one week before `time`, and at most `hourEnd`. */
+function getBaselineTime(time: Instant, timeZone: string, hourEnd: Instant | undefined): Instant {
+  const baselineTime = moment
+    .tz(new Date(time), timeZone)
+    .subtract(DAYS_PER_WEEK, 'days')
+    .toISOString();
+  // moment moves a time in a daylight-saving gap forward, past the end of its hour.
+  return getEarlierTime(baselineTime, hourEnd ?? baselineTime);
+}
+
 /** Compares a day with its baseline day by wall-clock time. Returns null when neither has sales. */
 export function getPace(
   day: RunningTotals,
@@ -120,15 +130,7 @@ export function getPace(
   const sliceHours = (dayHours: Instant[], lastIndex: number) =>
     dayHours.slice(startIndex, Math.max(startIndex, lastIndex) + 1);
 
-  // moment moves a time in a daylight-saving gap forward, past the end of its hour.
-  const shiftedCutoffTime = moment
-    .tz(new Date(cutoffTime), timeZone)
-    .subtract(DAYS_PER_WEEK, 'days')
-    .toISOString();
-  const baselineCutoffTime = getEarlierTime(
-    shiftedCutoffTime,
-    baselineHours[cutoffIndex] ?? shiftedCutoffTime,
-  );
+  const baselineCutoffTime = getBaselineTime(cutoffTime, timeZone, baselineHours[cutoffIndex]);
   const baseline = {
     totals: sliceHours(baselineHours, endIndex).map((hour) => getTotalAt(baselineDay, hour)),
     changePercent: getChangePercent(

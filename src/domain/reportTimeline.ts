@@ -61,26 +61,10 @@ function getHourlyPoints(points: ReportPoint[], timeZone: string): ReportPoint[]
 }
 
 /**
- * Infers the days that `report` covers, because it has no date field. It ends on the desktop's day
- * at publication, unless its series reaches outside the period that ends on that day. Points after
- * the day of publication are padding or misdated, and are dropped.
+ * Infers the days that a report covers, because it has no date field. The period ends on
+ * `desktopDate`, unless the ascending `pointDates` reach outside that period.
  */
-export function getReportTimeline(
-  {
-    period,
-    series: publishedSeries,
-    updatedAt,
-  }: Pick<ReportSummary, 'period' | 'series' | 'updatedAt'>,
-  calendar: BusinessCalendar,
-  snapshotDate?: IsoDate,
-): ReportTimeline {
-  const receivedDate = getBusinessDate(updatedAt, calendar);
-  const desktopDate = snapshotDate && snapshotDate < receivedDate ? snapshotDate : receivedDate;
-  const getPointDate = (point: ReportPoint) =>
-    hasTime(point) ? getBusinessDate(point.date, calendar) : point.date;
-  const series = publishedSeries.filter((point) => getPointDate(point) <= receivedDate);
-  const dailyPoints = series.map((point) => ({ ...point, date: getPointDate(point) }));
-  const pointDates = dailyPoints.map(({ date }) => date).sort();
+function inferDateRange(period: ReportPeriod, pointDates: IsoDate[], desktopDate: IsoDate) {
   const lastDate = pointDates.at(-1) ?? desktopDate;
   // Without this limit, a null date such as 1970-01-01 would add thousands of zero days.
   const minDate = addDays(lastDate, -RETENTION_DAY_COUNT);
@@ -90,18 +74,36 @@ export function getReportTimeline(
     firstDate >= getPeriodStart(period, desktopDate) && lastDate <= desktopDate;
   const endDate = isWithinPeriod ? desktopDate : lastDate;
   const periodStart = getPeriodStart(period, endDate);
-  const startDate = firstDate < periodStart ? firstDate : periodStart;
+  return { startDate: firstDate < periodStart ? firstDate : periodStart, endDate };
+}
 
-  if (series.length === 0) return { startDate, endDate, isHourly: false, points: [] };
-  if (period === 'today' && pointDates[0] === lastDate && series.every(hasTime)) {
-    return {
-      startDate,
-      endDate,
-      isHourly: true,
-      points: getHourlyPoints(series, calendar.timeZone),
-    };
-  }
+function listDates(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
   const dayCount = moment.utc(endDate).diff(moment.utc(startDate), 'days') + 1;
-  const dates = Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
-  return { startDate, endDate, isHourly: false, points: sumByDate(dates, dailyPoints) };
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
+/** Returns the days that `report` covers, with one point for each day or hour. */
+export function getReportTimeline(
+  report: Pick<ReportSummary, 'period' | 'series' | 'updatedAt'>,
+  calendar: BusinessCalendar,
+  snapshotDate?: IsoDate,
+): ReportTimeline {
+  const receivedDate = getBusinessDate(report.updatedAt, calendar);
+  const desktopDate = snapshotDate && snapshotDate < receivedDate ? snapshotDate : receivedDate;
+  const getPointDate = (point: ReportPoint) =>
+    hasTime(point) ? getBusinessDate(point.date, calendar) : point.date;
+
+  // A point after the day of publication is padding or misdated.
+  const series = report.series.filter((point) => getPointDate(point) <= receivedDate);
+  const dailyPoints = series.map((point) => ({ ...point, date: getPointDate(point) }));
+  const pointDates = dailyPoints.map(({ date }) => date).sort();
+  const range = inferDateRange(report.period, pointDates, desktopDate);
+  if (series.length === 0) return { ...range, isHourly: false, points: [] };
+
+  const isSingleDay = pointDates[0] === pointDates.at(-1);
+  const isHourly = report.period === 'today' && isSingleDay && series.every(hasTime);
+  const points = isHourly
+    ? getHourlyPoints(series, calendar.timeZone)
+    : sumByDate(listDates(range.startDate, range.endDate), dailyPoints);
+  return { ...range, isHourly, points };
 }

@@ -6,9 +6,12 @@ it.each([
   ['18.40', '20', 'paid', '0'],
   ['40', '0', 'refunded', '0'],
   ['-15', '0', 'unpaid', '0'],
-])('total %s, paid %s and status %s leave %s due', (total, paid, paymentStatus, expected) => {
-  expect(getBalanceDue({ total, paid, paymentStatus })).toBe(expected);
-});
+])(
+  'gives total %s, paid %s and status %s the balance due %s',
+  (total, paid, paymentStatus, expected) => {
+    expect(getBalanceDue({ total, paid, paymentStatus })).toBe(expected);
+  },
+);
 
 it.each([
   ['18.40', '20', 'paid', { label: 'Change', amount: '1.6' }],
@@ -19,6 +22,9 @@ it.each([
   ['-15', '0', 'paid', null],
   ['-15', '0', 'refunded', null],
   ['100', '100', 'paid', null],
-])('total %s, paid %s and status %s have the excess %j', (total, paid, paymentStatus, expected) => {
-  expect(getExcessPayment({ total, paid, paymentStatus })).toEqual(expected);
-});
+])(
+  'gives total %s, paid %s and status %s the excess %j',
+  (total, paid, paymentStatus, expected) => {
+    expect(getExcessPayment({ total, paid, paymentStatus })).toEqual(expected);
+  },
+);

@@ -5,7 +5,7 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Every ASCII control character except tab, line feed and carriage return. */
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/g;
 
-export interface ReceiptLayout {
+interface ReceiptLayout {
   lines: string[];
   columnCount: number;
 }

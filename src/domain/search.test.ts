@@ -12,13 +12,13 @@ it.each([
   ['smorrebrod', 'Smørrebrød'],
   ['ｺｰﾋｰ', 'ドリップコーヒー'],
   ['ارز ٥', 'أَرز 5 كغ'],
-])('%j finds %j', (searchText, name) => {
+])('finds %j in %j', (searchText, name) => {
   expect(isMatch(searchText, name)).toBe(true);
 });
 
 it.each([
   ['.*', 'Oat milk'],
   ['oat soy', 'Oat milk'],
-])('%j does not find %j', (searchText, name) => {
+])('does not find %j in %j', (searchText, name) => {
   expect(isMatch(searchText, name)).toBe(false);
 });

@@ -23,7 +23,7 @@ export function getMarginPercent({ price, cost }: Product): Decimal | null {
   return getProfitMargin({ revenue: price, profit: subtractDecimals(price, cost) });
 }
 
-/** Returns the cost of the units on hand. A negative `stock` has none, so its value is 0. */
+/** Returns the cost of the units on hand. Returns 0 for a negative `stock`. */
 export function getStockValue({ stock, cost }: Product): Decimal {
   return isPositive(stock) ? new Big(stock).times(cost).toFixed() : '0';
 }

@@ -22,10 +22,10 @@ export function requireBranch(snapshot: DocumentSnapshot<BranchDocument>): Branc
   return branch;
 }
 
-/** Runs `update` under the lock on the branch document, and stores the `branch` that it returns. */
+/** Runs `updateBranch` under the lock on the branch document, and stores the `branch` that it returns. */
 export function runBranchTransaction<Result extends { branch: BranchDocument }>(
   { firestore, branchId, receivedAt }: PosContext,
-  update: (branch: BranchDocument, transaction: Transaction) => Result | Promise<Result>,
+  updateBranch: (branch: BranchDocument, transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   const reference = getBranches(firestore).doc(branchId);
   return firestore.runTransaction(async (transaction) => {
@@ -34,7 +34,7 @@ export function runBranchTransaction<Result extends { branch: BranchDocument }>(
     if (Date.now() - receivedAt > DEADLINE_MS) {
       throw new PosError('unavailable', `The request waited over ${DEADLINE_MS} ms; retry it`);
     }
-    const result = await update(branch, transaction);
+    const result = await updateBranch(branch, transaction);
     transaction.set(reference, result.branch);
     return result;
   });

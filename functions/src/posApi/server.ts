@@ -32,9 +32,9 @@ async function authenticateBranch(firestore: Firestore, authorization = ''): Pro
   if (!apiKey) {
     throw new PosError('unauthenticated', 'Expected the header "Authorization: Bearer <apiKey>"');
   }
-  const owner = (await getApiKeys(firestore).doc(hashSecret(apiKey)).get()).data();
-  if (!owner) throw new PosError('unauthenticated', 'The API key is unknown or was rotated');
-  return owner.branchId;
+  const keyDocument = (await getApiKeys(firestore).doc(hashSecret(apiKey)).get()).data();
+  if (!keyDocument) throw new PosError('unauthenticated', 'The API key is unknown or was rotated');
+  return keyDocument.branchId;
 }
 
 function routeRequest({ method, path, rawBody }: Request, context: PosContext): Promise<object> {
