@@ -1,7 +1,6 @@
 import { exec, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, open, readFile, realpath, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -9,6 +8,7 @@ import { promisify } from 'node:util';
 
 import firebaseConfig from '../firebase.json';
 import { EMULATOR_HOST, EMULATOR_PORTS, getAdminEnvironment, PROJECT_ID } from './emulatorSettings';
+import { assertPortsFree } from './runner/ports';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const LOG_PATH = path.join(ROOT_DIRECTORY, 'emulators.log');
@@ -36,7 +36,7 @@ export async function startEmulators({ host = EMULATOR_HOST } = {}) {
   const cli = await spawnFirebaseCli(projectDirectory);
   const exited = once(cli, 'exit');
 
-  async function stop(): Promise<void> {
+  async function stopEmulators(): Promise<void> {
     cli.stdin?.destroy();
     await exited;
     await rm(projectDirectory, { recursive: true, force: true });
@@ -45,21 +45,10 @@ export async function startEmulators({ host = EMULATOR_HOST } = {}) {
   try {
     await waitUntilReady(cli);
   } catch (error) {
-    await stop();
+    await stopEmulators();
     throw error;
   }
-  return { stop };
-}
-
-export async function assertPortsFree(ports: readonly number[], host = EMULATOR_HOST) {
-  for (const port of ports) {
-    const server = createServer().listen(port, host);
-    await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'EADDRINUSE') throw error;
-      throw new Error(`Port ${port} is in use. Stop the process that listens on it and try again.`);
-    });
-    await once(server.close(), 'close');
-  }
+  return { stop: stopEmulators };
 }
 
 /** The CLI takes the host only from a firebase.json, and writes its debug logs beside that file. */

@@ -1,10 +1,10 @@
-import { assertPortsFree, startEmulators } from './emulators';
+import { startEmulators } from './emulators';
 import { EMULATOR_PORTS } from './emulatorSettings';
 import { startSimulator } from './pos/startSimulator';
 import { LOOPBACK_HOST, METRO_PORT, METRO_URL, SIMULATOR_PORT } from './runner/addresses';
 import type { Target } from './runner/expoRoots';
 import { startMetro } from './runner/metro';
-import { waitUntilPortCloses } from './runner/ports';
+import { assertPortsFree, waitUntilPortCloses } from './runner/ports';
 import { superviseServices, type Supervisor } from './runner/supervisor';
 
 const MIN_NODE_VERSION = '20.19';
@@ -29,9 +29,7 @@ async function startBackend(host: string, { startService, reportFailure, signal 
   }
   if (!signal.aborted) console.log('The emulators are running. Creating the demo branches…');
   // A phone scans the simulator's page from this computer's screen, so it stays on loopback.
-  return startService(() =>
-    startSimulator({ host: LOOPBACK_HOST, port: SIMULATOR_PORT, onProgress: console.log }),
-  );
+  return startService(() => startSimulator({ onProgress: console.log }));
 }
 
 async function startBundler(target: Target, { startService, reportFailure, signal }: Supervisor) {

@@ -7,9 +7,9 @@ import { createOpenApiDocument } from './openApiDocument';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../docs/openapi.json');
 
-async function main(): Promise<void> {
+async function writeOpenApiDocument(): Promise<void> {
   const options = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
   await writeFile(OUTPUT_PATH, await format(JSON.stringify(createOpenApiDocument()), options));
 }
 
-void main();
+void writeOpenApiDocument();

@@ -6,7 +6,7 @@ import { branchPatchSchema } from '@contract/pos/branchPatch';
 import { posDecimalSchema } from '@contract/pos/fields';
 import { createPublishRequestSchema } from '@contract/pos/publishRequest';
 import {
-  deviceSummarySchema,
+  deviceListSchema,
   errorResponseSchema,
   HTTP_STATUS_BY_ERROR_CODE,
   publishResponseSchema,
@@ -31,10 +31,7 @@ export function createOpenApiDocument() {
   const branch = registerContent('Branch', branchProfileSchema);
   const branchPatch = registerContent('BranchPatch', branchPatchSchema);
   const pairingCode = registerContent('PairingCode', pairingPayloadSchema);
-  const devices = registerContent(
-    'DeviceList',
-    z.object({ devices: z.array(deviceSummarySchema) }),
-  );
+  const devices = registerContent('DeviceList', deviceListSchema);
   const empty = registerContent('Empty', z.object({}));
   const error = registerContent('Error', errorResponseSchema);
 

@@ -23,40 +23,43 @@ describe('a typical store', () => {
     collectRecords(requests, name),
   );
 
-  test('has the record counts of its dataset size', () => {
+  it('has the record counts of its dataset size', () => {
     expect([sales.length, products.length, parties.length]).toEqual([13_500, 2000, 300]);
   });
 
-  test('uploads the dashboard first and the oldest day last', () => {
+  it('uploads the dashboard first and the oldest day last', () => {
     expect(requests[0].snapshot.date).toBe('2027-01-08');
     expect(sales[0].createdAt).toMatch(/^2027-01-08/);
     expect(sales.at(-1).createdAt).toMatch(/^2026-10-1[12]/);
   });
 
-  test('has sales of every payment status', () => {
+  it('has sales of every payment status', () => {
     expect(collectValues(sales, 'paymentStatus')).toEqual(
       new Set(['paid', 'partial', 'unpaid', 'refunded']),
     );
   });
 
-  test('has open sales in each of three months', () => {
+  it('has open sales in each of three months', () => {
     const ages = sales
       .filter((sale) => Number(sale.paid) < Number(sale.total))
       .map((sale) => Math.floor((Date.parse(NOW) - Date.parse(sale.createdAt)) / 86_400_000 / 30));
     expect(new Set(ages)).toEqual(new Set([0, 1, 2]));
   });
 
-  test('has no ledger entry with a zero or negative amount', () => {
+  it('has no ledger entry with a zero or negative amount', () => {
     const entries = collectRecords(requests, 'ledger');
     expect(entries.filter(({ debit, credit }) => debit <= 0 && credit <= 0)).toEqual([]);
   });
 
-  test('has mostly settled parties and some in credit', () => {
+  it('has mostly settled parties', () => {
     expect(parties.filter((party) => party.balance === '0').length).toBeGreaterThan(200);
+  });
+
+  it('has a party in credit', () => {
     expect(parties.some((party) => party.balance < 0)).toBe(true);
   });
 
-  test.each([
+  it.each([
     ['low', (product) => isLowStock(product) && product.stock > 0],
     ['empty', (product) => product.isStockTracked && product.stock === '0'],
     ['fractional', (product) => product.stock.includes('.')],
@@ -65,7 +68,7 @@ describe('a typical store', () => {
     expect(products.some(isMatch)).toBe(true);
   });
 
-  test('has UPC-A and EAN-13 barcodes with valid check digits', () => {
+  it('has UPC-A and EAN-13 barcodes with valid check digits', () => {
     const barcodes = products.flatMap((product) => product.barcode ?? []);
     const getChecksum = (barcode) =>
       [...barcode.padStart(13, '0')].reduce(
@@ -77,34 +80,37 @@ describe('a typical store', () => {
   });
 });
 
-test('the seed determines the records', () => {
+it('generates the same records from the same seed', () => {
   expect(generateRequests({ dayCount: 5 })).toEqual(generateRequests({ dayCount: 5 }));
+});
+
+it('generates different records from another seed', () => {
   expect(generateRequests({ dayCount: 5, seed: 2 })).not.toEqual(generateRequests({ dayCount: 5 }));
 });
 
-test('a smaller dayCount keeps the sales per day', () => {
+it('keeps the sales per day at a smaller dayCount', () => {
   const getWeekSaleCount = (dayCount) => generateRequests({ dayCount })[0].reports[1].salesCount;
   expect(getWeekSaleCount(8)).toBe(getWeekSaleCount(90));
 });
 
-test('names stay unique at the large size', () => {
+it('keeps names unique at the large size', () => {
   const branch = { ...harborStreet, size: DATASET_SIZES.large };
   const records = [...createProducts(branch, createRandom(1)), ...createParties(branch).customers];
   expect(collectValues(records, 'name').size).toBe(records.length);
 });
 
-test.each(['00:00:00', '03:10:00', '23:59:59'])('there are sales today at %s', (time) => {
+it.each(['00:00:00', '03:10:00', '23:59:59'])('has sales today at %s', (time) => {
   const [{ snapshot }] = generateRequests({ now: `2027-01-08T${time}-05:00`, dayCount: 2 });
   expect(snapshot.date).toBe('2027-01-08');
   expect(Number(snapshot.salesTotal)).toBeGreaterThan(0);
 });
 
-test('the hours before dayStartHour belong to the previous day', () => {
+it('assigns the hours before dayStartHour to the previous day', () => {
   const [{ snapshot }] = generateRequests({ branch: waterfront, now: '2027-01-09T01:30+03:00' });
   expect(snapshot.date).toBe('2027-01-08');
 });
 
-test('the today report has 25 hours on the day that daylight saving time ends', () => {
+it('reports 25 hours on the day that daylight saving time ends', () => {
   const [{ reports }] = generateRequests({ now: '2026-11-01T23:30-05:00', dayCount: 2 });
   expect(reports[0].series).toHaveLength(25);
 });

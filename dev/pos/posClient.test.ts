@@ -44,8 +44,8 @@ afterEach(() => {
   server.close().closeAllConnections();
 });
 
-test.each([503, 'disconnect'])(
-  'after a %s, the retry precedes the next request',
+it.each([503, 'disconnect'])(
+  'retries after a %s before it sends the next request',
   async (failure) => {
     const { client, bodies } = await startClient([failure]);
     await Promise.all([client.publishRecords(FIRST_BODY), client.publishRecords(SECOND_BODY)]);
@@ -53,20 +53,20 @@ test.each([503, 'disconnect'])(
   },
 );
 
-test('a refused request is not retried and does not block the next', async () => {
+it('continues with the next request instead of retrying a refused one', async () => {
   const { client, bodies } = await startClient([400]);
   await expect(client.publishRecords(FIRST_BODY)).rejects.toMatchObject({ status: 400 });
   await client.publishRecords(SECOND_BODY);
   expect(bodies).toEqual([FIRST_BODY, SECOND_BODY]);
 });
 
-test('an idle client publishes an empty heartbeat', async () => {
+it('publishes an empty heartbeat while idle', async () => {
   const { bodies } = await startClient([], { heartbeatIntervalMs: 20 });
   await once(server, 'answered');
   expect(bodies).toEqual([{}]);
 });
 
-test('the abort signal ends the wait for a retry', async () => {
+it('stops waiting for a retry when the signal aborts', async () => {
   const { client } = await startClient([503], {
     retryDelayMs: 3_600_000,
     onWarning: () => controller.abort(),

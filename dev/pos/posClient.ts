@@ -1,12 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 
 import { pairingPayloadSchema } from '@contract/callables';
 import type { BranchPatch } from '@contract/pos/branchPatch';
 import type { PublishRequestBody } from '@contract/pos/publishRequest';
-import { deviceSummarySchema, publishResponseSchema } from '@contract/pos/responses';
+import { deviceListSchema, publishResponseSchema } from '@contract/pos/responses';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 /** By this time the server has abandoned the failed request, so it cannot overwrite a newer one. */
@@ -105,7 +104,7 @@ export function createPosClient({
       pairingPayloadSchema.parse(await sendRequest('POST', '/v1/pairing-codes', {})),
     async listDevices() {
       const response = await sendRequest('GET', '/v1/devices');
-      return z.object({ devices: z.array(deviceSummarySchema) }).parse(response).devices;
+      return deviceListSchema.parse(response).devices;
     },
     revokeDevice: (id: string) => sendRequest('DELETE', `/v1/devices/${encodeURIComponent(id)}`),
   };

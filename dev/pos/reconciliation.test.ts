@@ -3,25 +3,25 @@ import Big from 'big.js';
 import { addDays } from '@contract/businessDate';
 import { COLLECTION_NAMES } from '@contract/collections';
 
+import { createPublishedShop, sumBy } from '../../test/support/publishedShop';
 import { createBooks } from './books/books';
 import { DATASET_SIZES, DEMO_BRANCHES } from './demoBranches';
-import { createPublishedShop, sumBy } from './testing/publishedShop';
 
 const NOW = '2027-01-08T14:42:00.000Z';
 const NEXT_DAY = '2027-01-09T14:42:00.000Z';
 const SEED = 7;
 
-function runEveryOperation({ shop, publish, getRecords }) {
+function runEveryOperation({ shop, publishRequest, getRecords }) {
   const oldCustomerSale = getRecords('sales').findLast((sale) => sale.customerId);
-  publish(shop.recordSale({ total: '650', paid: '260' }));
-  publish(shop.sellToLowStock());
-  publish(shop.createHeartbeat({ now: NEXT_DAY }));
-  publish(shop.restockProduct());
-  publish(shop.openDue({ amount: '90' }));
-  publish(shop.settleDue());
-  publish(shop.deleteSale({ saleId: oldCustomerSale.id }));
-  for (let index = 0; index < 40; index++) publish(shop.recordRandomSale());
-  publish(shop.deleteSale({ saleId: shop.getOverview().recentSales[0].id }));
+  publishRequest(shop.recordSale({ total: '650', paid: '260' }));
+  publishRequest(shop.sellToLowStock());
+  publishRequest(shop.createHeartbeat({ now: NEXT_DAY }));
+  publishRequest(shop.restockProduct());
+  publishRequest(shop.openDue({ amount: '90' }));
+  publishRequest(shop.settleDue());
+  publishRequest(shop.deleteSale({ saleId: oldCustomerSale.id }));
+  for (let index = 0; index < 40; index++) publishRequest(shop.recordRandomSale());
+  publishRequest(shop.deleteSale({ saleId: shop.getOverview().recentSales[0].id }));
 }
 
 const cases = DEMO_BRANCHES.flatMap((demoBranch) => {
@@ -58,7 +58,7 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
       (line) => (line.productId === productId ? line.qty : 0),
     );
 
-  test('each sale adds up from its lines', () => {
+  it('totals each sale from its lines', () => {
     for (const sale of sales) {
       const subtotal = sumBy(sale.lines, (line) =>
         Big(line.unitPrice).times(line.qty).round(branch.fractionDigits),
@@ -67,7 +67,7 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     }
   });
 
-  test("the snapshot matches today's sales and the customers' balances", () => {
+  it("has a snapshot that matches today's sales and the customers' balances", () => {
     const todaySales = getSalesSince(today);
     const debtors = parties.filter((party) => party.kind === 'customer' && party.balance > 0);
     expect(snapshot).toMatchObject({
@@ -80,18 +80,18 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     });
   });
 
-  test('the unpaid parts of all sales equal the customer dues', () => {
+  it('has customer dues that equal the unpaid parts of all sales', () => {
     expect(sumBy(sales, (sale) => Big(sale.total).minus(sale.paid))).toBe(
       snapshot.customerDuesTotal,
     );
   });
 
-  test.each([
+  it.each([
     ['today', today, 1],
     ['d7', addDays(today, -6), 7],
     ['d30', addDays(today, -29), 30],
     ['month', '2027-01-01', 31],
-  ])('the %s report matches the sales', (period, startDate, offsetDays) => {
+  ])('derives the %s report from the sales', (period, startDate, offsetDays) => {
     const report = reports.find((candidate) => candidate.period === period);
     const periodSales = getSalesSince(startDate);
     const previousEnd = addDays(today, -offsetDays) + now.slice(10);
@@ -114,12 +114,12 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     expect(sumBy(report.series, (point) => point.revenue)).toBe(report.revenue);
   });
 
-  test('sold7d matches the sale lines of the last seven days', () => {
+  it('derives sold7d from the sale lines of the last seven days', () => {
     const weekSales = getSalesSince(addDays(today, -6));
     for (const { id, sold7d } of products) expect(sold7d).toBe(getSoldQuantity(weekSales, id));
   });
 
-  test('stock value is the opening value plus purchases less the cost of sales', () => {
+  it('values its stock at the opening value plus purchases less the cost of sales', () => {
     const getStockValue = (items) => sumBy(items, ({ cost, stock }) => Big(cost).times(stock));
     const expectedValue = Big(getStockValue(opening.products))
       .plus(sumBy(getEntries('supplier'), (entry) => entry.credit))
@@ -127,7 +127,7 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     expect(getStockValue(products)).toBe(expectedValue.toFixed());
   });
 
-  test("each ledger runs to its party's balance, in the server's order", () => {
+  it("ends each ledger at its party's balance, in the server's order", () => {
     for (const party of parties) {
       const entries = ledger
         .filter((entry) => entry.partyId === party.id)
@@ -143,7 +143,7 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     }
   });
 
-  test("each day's inflow is its walk-in sales plus its customer payments", () => {
+  it("counts walk-in sales and customer payments as each day's inflow", () => {
     const receipts = [
       ...sales.filter((sale) => !sale.customerId && sale.total > 0),
       ...getEntries('customer'),
@@ -154,7 +154,7 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     }
   });
 
-  test("today's outflow is its expenses, supplier payments and refunds", () => {
+  it("counts expenses, supplier payments and refunds as today's outflow", () => {
     const payments = getEntries('supplier').filter((entry) => entry.businessDate === today);
     const refunds = getSalesSince(today).filter((sale) => sale.total < 0);
     const expectedOutflow = Big(snapshot.expenses)
@@ -163,7 +163,7 @@ describe.each(cases)('$branch.name after $stage', ({ branch, now, runOperations 
     expect(cashflow.find((day) => day.date === today).outflow).toBe(expectedOutflow.toFixed());
   });
 
-  test('the accounts hold their opening balances plus the net cash flow', () => {
+  it('changes the total of its accounts by the net cash flow', () => {
     const getTotal = (items) => Big(sumBy(items, (account) => account.balance));
     const change = getTotal(accounts).minus(getTotal(Object.values(opening.accounts)));
     expect(change.toFixed()).toBe(sumBy(cashflow, (day) => Big(day.inflow).minus(day.outflow)));

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import express from 'express';
 
 import { getPosApiUrl } from '../emulatorSettings';
+import { LOOPBACK_HOST, SIMULATOR_PORT } from '../runner/addresses';
 import { DEMO_BRANCHES, type DatasetSize } from './demoBranches';
 import { createApiRouter } from './server/apiRouter';
 import { createPageRouter } from './server/pageRouter';
@@ -23,8 +24,8 @@ interface SimulatorOptions {
  * continues to upload until `seeded` resolves.
  */
 export async function startSimulator({
-  host = '127.0.0.1',
-  port = 4600,
+  host = LOOPBACK_HOST,
+  port = SIMULATOR_PORT,
   size,
   onProgress = () => {},
 }: SimulatorOptions = {}) {
@@ -35,7 +36,7 @@ export async function startSimulator({
   const controller = new AbortController();
   const { signal } = controller;
 
-  async function stop(): Promise<void> {
+  async function stopSimulator(): Promise<void> {
     controller.abort();
     const closed = once(server.close(), 'close');
     server.closeAllConnections();
@@ -58,9 +59,9 @@ export async function startSimulator({
       },
     );
     await Promise.all(terminals.map((terminal) => terminal.configured));
-    return { url: `http://${host}:${port}`, seeded, stop };
+    return { url: `http://${host}:${port}`, seeded, stop: stopSimulator };
   } catch (error) {
-    await stop();
+    await stopSimulator();
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { connect } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { LOOPBACK_HOST } from './addresses';
@@ -18,4 +18,15 @@ export function isPortOpen(port: number): Promise<boolean> {
 
 export async function waitUntilPortCloses(port: number, signal: AbortSignal): Promise<void> {
   while (await isPortOpen(port)) await sleep(POLL_INTERVAL_MS, null, { signal });
+}
+
+export async function assertPortsFree(ports: readonly number[], host: string) {
+  for (const port of ports) {
+    const server = createServer().listen(port, host);
+    await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EADDRINUSE') throw error;
+      throw new Error(`Port ${port} is in use. Stop the process that listens on it and try again.`);
+    });
+    await once(server.close(), 'close');
+  }
 }

@@ -8,7 +8,9 @@ export interface Supervisor {
   /** Aborts when the shutdown begins. */
   signal: AbortSignal;
   /** Starts a service that the shutdown stops, even when its start is still in progress. */
-  startService<Started extends Service>(start: () => Started | Promise<Started>): Promise<Started>;
+  startService<Started extends Service>(
+    createService: () => Started | Promise<Started>,
+  ): Promise<Started>;
   /** Begins the shutdown. Only the first failure is reported, because later ones follow from it. */
   reportFailure(error: Error): void;
 }
@@ -31,9 +33,9 @@ export async function superviseServices(startServices: (supervisor: Supervisor) 
   startServices({
     signal,
     reportFailure,
-    async startService(start) {
+    async startService(createService) {
       signal.throwIfAborted();
-      const service = Promise.resolve(start());
+      const service = Promise.resolve(createService());
       // A service that failed to start has nothing to stop.
       services.unshift(service.catch(() => null));
       return service;

@@ -1,6 +1,7 @@
 import { buildSale } from '../../test/fakes/recordBuilders';
 import {
   createSyncedPhone,
+  flushTasks,
   getBranch,
   launchRuntime,
   pairBranch,
@@ -12,7 +13,6 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 const createPhone = () => createSyncedPhone({ sales: [buildSale()] });
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 describe('pairing a known branch', () => {
   it('creates no duplicate', async () => {
@@ -36,7 +36,7 @@ describe('pairing a known branch', () => {
     const [oldDevice] = pos.listDevices();
 
     await pairBranch(runtime, pos);
-    await flushPromises();
+    await flushTasks();
 
     expect(pos.listDevices()).toEqual([expect.not.objectContaining({ id: oldDevice.id })]);
   });
@@ -61,7 +61,7 @@ describe('unpairing', () => {
     await services.push.displayNotification({ branchId, id: 'alert-1' });
 
     await runtime.branches.getState().unpairBranch(branchId);
-    await flushPromises();
+    await flushTasks();
 
     expect([
       ...services.keyValueStore.values.keys(),
@@ -76,22 +76,22 @@ describe('unpairing', () => {
     const { server, pos, runtime } = await createPhone();
 
     await runtime.branches.getState().unpairBranch(pos.branchId);
-    await flushPromises();
+    await flushTasks();
 
     expect(server.requests.map(({ method }) => method)).toEqual(['unregisterPush', 'unpairDevice']);
   });
 
-  it('while offline deletes the device after a relaunch and a reconnection', async () => {
+  it('deletes the device of an offline unpairing after a relaunch and a reconnection', async () => {
     const { server, pos, services, runtime } = await createPhone();
     server.setReachable(false);
     services.network.setOnline(false);
     await runtime.branches.getState().unpairBranch(pos.branchId);
     startEffects(await launchRuntime(services));
-    await flushPromises();
+    await flushTasks();
 
     server.setReachable(true);
     services.network.setOnline(true);
-    await flushPromises();
+    await flushTasks();
 
     expect(pos.listDevices()).toEqual([]);
   });

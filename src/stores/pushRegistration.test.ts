@@ -3,6 +3,7 @@ import {
   blockRequests,
   createSyncedPhone,
   failRequests,
+  flushTasks,
   launchRuntime,
   pairBranch,
   startEffects,
@@ -14,7 +15,7 @@ const getRegistration = () => phone.pos.listDevices().at(-1).pushRegistration;
 
 async function setThreshold(largeSaleThreshold) {
   await phone.runtime.branches.getState().updatePairing(phone.pos.branchId, { largeSaleThreshold });
-  await jest.advanceTimersByTimeAsync(0);
+  await flushTasks();
 }
 
 beforeEach(async () => {
@@ -26,7 +27,7 @@ beforeEach(async () => {
 
 it('registers the token and the threshold after every pairing', async () => {
   await pairBranch(phone.runtime, phone.pos);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushTasks();
 
   expect(getRegistration()).toEqual({ pushToken: FAKE_PUSH_TOKEN, largeSaleThreshold: '500' });
 });
@@ -35,7 +36,7 @@ it('makes no request after a relaunch', async () => {
   phone.server.requests.length = 0;
 
   startEffects(await launchRuntime(phone.services));
-  await jest.advanceTimersByTimeAsync(0);
+  await flushTasks();
 
   expect(phone.server.requests).toEqual([]);
 });
@@ -46,7 +47,7 @@ it('registers a threshold that was changed offline on reconnection', async () =>
   expect(getRegistration().largeSaleThreshold).toBe('500');
 
   phone.services.network.setOnline(true);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushTasks();
 
   expect(getRegistration().largeSaleThreshold).toBe('200');
 });
@@ -67,7 +68,7 @@ it('registers a threshold that is reverted during a request', async () => {
   await setThreshold('500');
 
   releaseRequests();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushTasks();
 
   expect(getRegistration().largeSaleThreshold).toBe('500');
 });

@@ -3,9 +3,9 @@ import { SYNC_INTERVALS_SEC } from '@/domain/settings';
 import { buildSale } from '../../test/fakes/recordBuilders';
 import {
   blockRequests,
+  createRunningPhone,
   createSyncedPhone,
-  failRequests,
-  launchRuntime,
+  flushTasks,
   pairBranch,
   readCachedIds,
   startEffects,
@@ -18,18 +18,9 @@ beforeEach(() => jest.useFakeTimers());
 const countPasses = (server) =>
   server.requests.filter(({ method }) => method === 'getBranch').length;
 
-/** Opens the app and lets its launch sync finish. */
-async function openApp(settings) {
-  const phone = await createSyncedPhone({}, { settings });
-  startEffects(phone.runtime);
-  await jest.advanceTimersByTimeAsync(0);
-  phone.server.requests.length = 0;
-  return phone;
-}
-
 describe('auto mode', () => {
   it.each(SYNC_INTERVALS_SEC)('polls every %d s', async (intervalSec) => {
-    const { server } = await openApp({ intervalSec });
+    const { server } = await createRunningPhone({}, { settings: { intervalSec } });
 
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
@@ -37,7 +28,7 @@ describe('auto mode', () => {
   });
 
   it.each(['isForeground', 'isOnline'])('does not poll while %s is false', async (field) => {
-    const { server, runtime } = await openApp({});
+    const { server, runtime } = await createRunningPhone();
 
     runtime.device.setState({ [field]: false });
     await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -46,31 +37,35 @@ describe('auto mode', () => {
   });
 
   it.each(['isForeground', 'isOnline'])('syncs at once when %s becomes true', async (field) => {
-    const { server, runtime } = await openApp({});
+    const { server, runtime } = await createRunningPhone();
     runtime.device.setState({ [field]: false });
 
     runtime.device.setState({ [field]: true });
-    await jest.advanceTimersByTimeAsync(0);
+    await flushTasks();
 
     expect(countPasses(server)).toBe(1);
   });
 
   it('syncs the new branch after a switch', async () => {
-    const { server, runtime } = await openApp({});
+    const { server, runtime } = await createRunningPhone();
     const otherPos = server.createBranch();
     otherPos.publish({ sales: [buildSale()] });
     await pairBranch(runtime, otherPos);
 
     await runtime.settings.getState().updateSettings({ activeBranchId: otherPos.branchId });
-    await jest.advanceTimersByTimeAsync(0);
+    await flushTasks();
 
     expect(await readCachedIds(runtime, otherPos, 'sales')).toEqual(['sale-1']);
   });
 
   it('doubles the retry delay up to the interval', async () => {
-    const { server } = await openApp({ intervalSec: 30 });
+    const { server } = await createRunningPhone({}, { settings: { intervalSec: 30 } });
     const times = [];
-    failRequests(server, ({ method }) => method === 'getBranch' && times.push(Date.now()) > 0);
+    server.setRequestHook(({ method }) => {
+      if (method !== 'getBranch') return;
+      times.push(Date.now());
+      throw new Error('Injected failure of getBranch');
+    });
 
     await jest.advanceTimersByTimeAsync(120_000);
 
@@ -79,7 +74,7 @@ describe('auto mode', () => {
   });
 
   it('shows one toast for each outage', async () => {
-    const { server, runtime } = await openApp({});
+    const { server, runtime } = await createRunningPhone();
     const messages = [];
     runtime.toasts.subscribe(({ toast }) => messages.push(toast.message));
 
@@ -109,16 +104,16 @@ describe('manual mode', () => {
 
 describe('live mode', () => {
   it('syncs a change without waiting for a timer', async () => {
-    const { pos, runtime } = await openApp({ syncMode: 'live' });
+    const { pos, runtime } = await createRunningPhone({}, { settings: { syncMode: 'live' } });
 
     pos.publish({ sales: [buildSale()] });
-    await jest.advanceTimersByTimeAsync(0);
+    await flushTasks();
 
     expect(await readCachedIds(runtime, pos, 'sales')).toEqual(['sale-1']);
   });
 
   it("does not poll between an idle store's heartbeats", async () => {
-    const { server, pos } = await openApp({ syncMode: 'live' });
+    const { server, pos } = await createRunningPhone({}, { settings: { syncMode: 'live' } });
 
     for (let heartbeatCount = 0; heartbeatCount < 12; heartbeatCount++) {
       pos.publish({});
@@ -129,7 +124,7 @@ describe('live mode', () => {
   });
 
   it('polls every six minutes while no heartbeat arrives', async () => {
-    const { server } = await openApp({ syncMode: 'live' });
+    const { server } = await createRunningPhone({}, { settings: { syncMode: 'live' } });
 
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
@@ -137,7 +132,7 @@ describe('live mode', () => {
   });
 
   it('coalesces the changes during a pass into one more pass', async () => {
-    const { server, pos } = await openApp({ syncMode: 'live' });
+    const { server, pos } = await createRunningPhone({}, { settings: { syncMode: 'live' } });
     const { releaseRequests } = blockRequests(server, () => true);
 
     for (let index = 0; index < 20; index++) {
@@ -148,43 +143,5 @@ describe('live mode', () => {
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(countPasses(server)).toBe(2);
-  });
-});
-
-describe('the background job', () => {
-  it.each([
-    ['auto', ['sale-1']],
-    ['live', ['sale-1']],
-    ['manual', []],
-  ])('in %s mode caches the sales %j with no view mounted', async (syncMode, expectedIds) => {
-    const { pos, services } = await createSyncedPhone({}, { settings: { syncMode } });
-    pos.publish({ sales: [buildSale()] });
-
-    await services.background.runJob();
-
-    expect(await readCachedIds(await launchRuntime(services), pos, 'sales')).toEqual(expectedIds);
-  });
-
-  it('leaves no toast for the next launch when it fails', async () => {
-    const { server, services, runtime } = await createSyncedPhone();
-    server.setReachable(false);
-
-    await services.background.runJob();
-
-    expect(runtime.toasts.getState().toast).toBeNull();
-  });
-
-  it('is scheduled while a branch is paired', async () => {
-    const { services } = await openApp({});
-
-    expect(services.background.isEnabled).toBe(true);
-  });
-
-  it('is cancelled when the last branch is unpaired', async () => {
-    const { pos, services, runtime } = await openApp({});
-
-    await runtime.branches.getState().unpairBranch(pos.branchId);
-
-    expect(services.background.isEnabled).toBe(false);
   });
 });

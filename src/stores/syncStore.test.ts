@@ -28,7 +28,7 @@ async function startBlockedSync() {
 }
 
 describe('during a sync', () => {
-  it('three more requests cause one more pass', async () => {
+  it('coalesces three more requests into one more pass', async () => {
     const { server, pos, runtime, finishSync } = await startBlockedSync();
 
     const passes = [1, 2, 3].map(() => syncBranch(runtime, pos));
@@ -37,7 +37,7 @@ describe('during a sync', () => {
     expect(server.requests.filter(({ method }) => method === 'getBranch')).toHaveLength(2);
   });
 
-  it("a branch switch keeps each branch's records apart", async () => {
+  it("keeps each branch's records separate after a branch switch", async () => {
     const { server, pos, runtime, finishSync } = await startBlockedSync();
     const otherPos = server.createBranch();
     otherPos.publish({ sales: [buildSale({ id: 'other-sale' })] });
@@ -50,7 +50,7 @@ describe('during a sync', () => {
     expect(await readCachedIds(runtime, otherPos, 'sales')).toEqual(['other-sale']);
   });
 
-  it('unpairing lets the sync store nothing', async () => {
+  it('stores nothing after the branch is unpaired', async () => {
     const { server, pos, services, runtime, finishSync } = await startBlockedSync();
     blockRequests(server, ({ method }) => method === 'unregisterPush');
 
@@ -61,7 +61,7 @@ describe('during a sync', () => {
     expect(storedKeys).toEqual(['settings']);
   });
 
-  it('clearing the cache lets the sync write no file', async () => {
+  it('writes no file after the cache is cleared', async () => {
     const { services, runtime, finishSync } = await startBlockedSync();
 
     await runtime.branches.getState().clearCaches();
@@ -70,7 +70,7 @@ describe('during a sync', () => {
     expect(services.files.texts.size).toBe(0);
   });
 
-  it('clearing the cache shows no failure', async () => {
+  it('shows no failure after the cache is cleared', async () => {
     const { runtime, finishSync } = await startBlockedSync();
 
     await runtime.branches.getState().clearCaches();
@@ -79,7 +79,7 @@ describe('during a sync', () => {
     expect(runtime.toasts.getState().toast).toBeNull();
   });
 
-  it("pairing again ignores the old device's revocation", async () => {
+  it("ignores the old device's revocation after a new pairing", async () => {
     const { pos, runtime, finishSync } = await startBlockedSync();
 
     await pairBranch(runtime, pos);
@@ -127,15 +127,18 @@ it.each([
   ['auto', true, { message: 'Sync failed, retrying' }],
   ['manual', true, { message: 'Sync failed — try again' }],
   ['auto', false, null],
-])('a failure in %s mode with isOnline=%s shows %j', async (syncMode, isOnline, expected) => {
-  const { server, pos, services, runtime } = await createSyncedPhone(
-    {},
-    { settings: { syncMode } },
-  );
-  services.network.setOnline(isOnline);
-  server.setReachable(false);
+])(
+  'reports a failure in %s mode with isOnline=%s as the toast %j',
+  async (syncMode, isOnline, expected) => {
+    const { server, pos, services, runtime } = await createSyncedPhone(
+      {},
+      { settings: { syncMode } },
+    );
+    services.network.setOnline(isOnline);
+    server.setReachable(false);
 
-  await syncBranch(runtime, pos);
+    await syncBranch(runtime, pos);
 
-  expect(runtime.toasts.getState().toast).toEqual(expected);
-});
+    expect(runtime.toasts.getState().toast).toEqual(expected);
+  },
+);

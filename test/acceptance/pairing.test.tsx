@@ -42,83 +42,101 @@ async function createExpiredCode(pos) {
   return { ...payload, exp };
 }
 
-it('pairing: a scanned branch is listed, and its Dashboard shows all seven figures', async () => {
-  const pos = await createPos();
-  const { services } = await openScan();
+describe('pairing', () => {
+  it('lists the scanned branch, whose Dashboard shows all seven figures', async () => {
+    const pos = await createPos();
+    const { services } = await openScan();
 
-  await scanPayload(services, await pos.createPairingCode());
-  await screen.findByRole('heading', { name: 'Branches' });
-  await pressButton(/^Harbor Street/);
+    await scanPayload(services, await pos.createPairingCode());
+    await screen.findByRole('heading', { name: 'Branches' });
+    await pressButton(/^Harbor Street/);
 
-  for (const figure of [
-    '$3,968.98',
-    '$4,286.50',
-    '142',
-    '$1,214.30',
-    '$386.00',
-    '$2,940.75',
-    '4',
-  ]) {
-    await expectText(figure);
-  }
+    for (const figure of [
+      '$3,968.98',
+      '$4,286.50',
+      '142',
+      '$1,214.30',
+      '$386.00',
+      '$2,940.75',
+      '4',
+    ]) {
+      await expectText(figure);
+    }
+  });
 });
 
-it('expired code: the app says so and adds no branch', async () => {
-  const pos = await createPos();
-  const { services, runtime } = await openScan();
+describe('expired code', () => {
+  it('shows the expiry message and adds no branch', async () => {
+    const pos = await createPos();
+    const { services, runtime } = await openScan();
 
-  await scanPayload(services, await createExpiredCode(pos));
+    await scanPayload(services, await createExpiredCode(pos));
 
-  await expectText('Code expired — refresh it on the desktop');
-  expect(runtime.branches.getState().branches).toEqual([]);
+    await expectText('Code expired — refresh it on the desktop');
+    expect(runtime.branches.getState().branches).toEqual([]);
+  });
 });
 
-it('camera permission: a denial is explained and leads to the system settings', async () => {
-  const { services } = await openScan({ permission: 'askable', promptResult: 'blocked' });
-  await expectText('Camera access is off');
+describe('camera permission', () => {
+  it('explains a denial and opens the system settings', async () => {
+    const { services } = await openScan({ permission: 'askable', promptResult: 'blocked' });
+    await expectText('Camera access is off');
 
-  await pressButton('Open settings');
+    await pressButton('Open settings');
 
-  expect(services.device.settingsOpenCount).toBe(1);
+    expect(services.device.settingsOpenCount).toBe(1);
+  });
 });
 
-it('revocation: the branch is marked, and its cached figures stay readable', async () => {
-  const pos = await createPos();
-  await renderPairedApp([pos]);
-  await pos.revokeDevice((await pos.listDevices())[0].id);
+describe('revocation', () => {
+  it('marks the branch and keeps its cached figures readable', async () => {
+    const pos = await createPos();
+    await renderPairedApp([pos]);
+    await pos.revokeDevice((await pos.listDevices())[0].id);
 
-  await pressButton('Sync now');
+    await pressButton('Sync now');
 
-  await expectText('Pairing removed on desktop');
-  await expectText('$3,968.98');
-  await pressButton(/Harbor Street/);
-  await expectText('Revoked');
+    await expectText('Pairing removed on desktop');
+    await expectText('$3,968.98');
+    await pressButton(/Harbor Street/);
+    await expectText('Revoked');
+  });
 });
 
-it('multiple branches: each Dashboard shows its own currency and figures', async () => {
-  const nakano = await createPublishedPos(
-    { snapshot: buildSnapshot({ revenue: '284073' }) },
-    { name: 'Nakano', currency: 'JPY' },
-  );
-  await renderPairedApp([await createPos(), nakano]);
-  await expectText('$3,968.98');
+describe('multiple branches', () => {
+  it('shows each Dashboard with its own currency and figures', async () => {
+    const nakano = await createPublishedPos(
+      { snapshot: buildSnapshot({ revenue: '284073' }) },
+      { name: 'Nakano', currency: 'JPY' },
+    );
+    await renderPairedApp([await createPos(), nakano]);
+    await expectText('$3,968.98');
 
-  await pressButton(/Harbor Street/);
-  await pressControl('radio', /Nakano/);
+    await pressButton(/Harbor Street/);
+    await pressControl('radio', /Nakano/);
 
-  await expectText('¥284,073');
-  expect(screen.queryAllByText(/\$/)).toEqual([]);
+    await expectText('¥284,073');
+    expect(screen.queryAllByText(/\$/)).toEqual([]);
+  });
 });
 
-it('unpair: the last branch leaves no cache or device, and the app returns to Welcome', async () => {
-  const pos = await createPos();
-  const { services } = await renderPairedApp([pos]);
+describe('unpair', () => {
+  it('deletes the cache and device of the last branch, and returns to Welcome', async () => {
+    const pos = await createPos();
+    const { services } = await renderPairedApp([pos]);
 
-  for (const name of [/Harbor Street/, 'All branches', 'Edit', 'Unpair Harbor Street', 'Unpair']) {
-    await pressButton(name);
-  }
+    for (const name of [
+      /Harbor Street/,
+      'All branches',
+      'Edit',
+      'Unpair Harbor Street',
+      'Unpair',
+    ]) {
+      await pressButton(name);
+    }
 
-  await expectText('Scan pairing code');
-  await waitFor(async () => expect(await pos.listDevices()).toHaveLength(0));
-  expect(services.files.texts.size).toBe(0);
+    await expectText('Scan pairing code');
+    await waitFor(async () => expect(await pos.listDevices()).toHaveLength(0));
+    expect(services.files.texts.size).toBe(0);
+  });
 });

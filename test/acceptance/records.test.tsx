@@ -13,52 +13,58 @@ function enableAirplaneMode(services) {
   services.network.setOnline(false);
 }
 
-it('offline viewing: after a relaunch in airplane mode, every tab shows the cached data', async () => {
-  const pos = await createPublishedPos({
-    sales: [buildSale({ number: 'INV-20417' })],
-    products: [buildProduct({ name: 'Basmati rice' })],
-    accounts: [buildAccount({ name: 'Deli counter' })],
-    reports: [buildReport({ period: 'd7', revenue: '31480.20' })],
+describe('offline viewing', () => {
+  it('shows the cached data on every tab after a relaunch in airplane mode', async () => {
+    const pos = await createPublishedPos({
+      sales: [buildSale({ number: 'INV-20417' })],
+      products: [buildProduct({ name: 'Basmati rice' })],
+      accounts: [buildAccount({ name: 'Deli counter' })],
+      reports: [buildReport({ period: 'd7', revenue: '31480.20' })],
+    });
+    const { services, runtime } = await renderPairedApp([pos]);
+    closeConnections(runtime);
+    enableAirplaneMode(services);
+
+    await renderApp(services);
+
+    await expectText(/^Offline — showing data from .*\d\d:\d\d$/);
+    const textByTab = {
+      Sales: 'INV-20417',
+      Inventory: 'Basmati rice',
+      Accounts: 'Deli counter',
+      Reports: '$31,480.20',
+    };
+    for (const [tab, text] of Object.entries(textByTab)) {
+      await pressTab(tab);
+      await expectText(text);
+    }
   });
-  const { services, runtime } = await renderPairedApp([pos]);
-  closeConnections(runtime);
-  enableAirplaneMode(services);
-
-  await renderApp(services);
-
-  await expectText(/^Offline — showing data from .*\d\d:\d\d$/);
-  const textByTab = {
-    Sales: 'INV-20417',
-    Inventory: 'Basmati rice',
-    Accounts: 'Deli counter',
-    Reports: '$31,480.20',
-  };
-  for (const [tab, text] of Object.entries(textByTab)) {
-    await pressTab(tab);
-    await expectText(text);
-  }
 });
 
-it('low-stock segment: it lists a product with stock 3 and reorder level 5, and no other', async () => {
-  const products = [
-    buildProduct({ id: 'rice', name: 'Basmati rice', stock: '3', reorderLevel: '5' }),
-    buildProduct({ id: 'milk', name: 'Oat milk', stock: '6', reorderLevel: '5' }),
-  ];
-  await renderPairedApp([await createPublishedPos({ products })]);
+describe('low-stock segment', () => {
+  it('lists a product with stock 3 and reorder level 5, and no other', async () => {
+    const products = [
+      buildProduct({ id: 'rice', name: 'Basmati rice', stock: '3', reorderLevel: '5' }),
+      buildProduct({ id: 'milk', name: 'Oat milk', stock: '6', reorderLevel: '5' }),
+    ];
+    await renderPairedApp([await createPublishedPos({ products })]);
 
-  await pressTab('Inventory');
-  await pressTab(/Low stock/);
+    await pressTab('Inventory');
+    await pressTab(/Low stock/);
 
-  await expectText('Basmati rice');
-  expect(screen.queryByText('Oat milk')).toBeNull();
+    await expectText('Basmati rice');
+    expect(screen.queryByText('Oat milk')).toBeNull();
+  });
 });
 
-it('payment status: a sale of 100 with 40 paid is partial, with a balance of 60', async () => {
-  const sale = buildSale({ number: 'INV-7', total: '100', paid: '40', paymentStatus: 'partial' });
-  await renderPairedApp([await createPublishedPos({ sales: [sale] })]);
+describe('payment status', () => {
+  it('shows a sale of 100 with 40 paid as partial, with a balance of 60', async () => {
+    const sale = buildSale({ number: 'INV-7', total: '100', paid: '40', paymentStatus: 'partial' });
+    await renderPairedApp([await createPublishedPos({ sales: [sale] })]);
 
-  await pressTab('Sales');
-  await pressButton(/INV-7/);
+    await pressTab('Sales');
+    await pressButton(/INV-7/);
 
-  for (const text of ['Balance due', '$60.00', 'Partial']) await expectText(text);
+    for (const text of ['Balance due', '$60.00', 'Partial']) await expectText(text);
+  });
 });

@@ -22,24 +22,30 @@ async function publishAfterSelecting(option) {
   await pos.publish({ snapshot: buildSnapshot({ salesTotal: '2000' }) });
 }
 
-it('manual sync: a change stays away for two minutes, and appears on a pull', async () => {
-  await publishAfterSelecting('Manual');
-  await sleep(120_000);
-  expect(screen.queryByText('$2,000.00')).toBeNull();
+describe('manual sync', () => {
+  it('loads no change for two minutes, until a pull', async () => {
+    await publishAfterSelecting('Manual');
+    await sleep(120_000);
+    expect(screen.queryByText('$2,000.00')).toBeNull();
 
-  await pullToRefresh();
+    await pullToRefresh();
 
-  await expectText('$2,000.00');
+    await expectText('$2,000.00');
+  });
 });
 
-it('auto interval: at 30 s, a change appears with the next poll', async () => {
-  await publishAfterSelecting('30 s');
+describe('auto interval', () => {
+  it('shows a change with the next poll at 30 s', async () => {
+    await publishAfterSelecting('30 s');
 
-  await expectText('$2,000.00', 45_000);
+    await expectText('$2,000.00', 45_000);
+  });
 });
 
-it('live sync: a change appears without a poll', async () => {
-  await publishAfterSelecting('Live');
+describe('live sync', () => {
+  it('shows a change without a poll', async () => {
+    await publishAfterSelecting('Live');
 
-  await expectText('$2,000.00');
+    await expectText('$2,000.00');
+  });
 });

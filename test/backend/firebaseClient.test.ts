@@ -4,6 +4,8 @@ import { signOut } from 'firebase/auth';
 
 import { RefusalError } from '@/services/backend';
 import * as clients from '@/services/firebase/clients';
+import { createSyncContext } from '@/stores/coreStores';
+import { runSyncPass } from '@/sync/runSyncPass';
 
 import { createEmulatorBackend } from '../../dev/emulatorBackend';
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../../dev/emulatorSettings';
@@ -11,8 +13,6 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { buildSale } from '../fakes/recordBuilders';
 import { preparePhone, getBranch, readCachedIds } from '../support/testPhone';
 import { createEmulatorPos } from './emulatorPos';
-import { createSyncContext } from '@/stores/coreStores';
-import { runSyncPass } from '@/sync/runSyncPass';
 
 const sessions = [];
 afterEach(() => Promise.all(sessions.splice(0).map((session) => session.close())));
@@ -80,7 +80,7 @@ describe('behind a captive portal', () => {
   afterAll(() => new Promise((resolve) => portal.close(resolve)));
 
   it.each(['auth', 'firestore', 'functions'])(
-    'a 403 in place of %s is no revocation',
+    'does not treat a 403 in place of %s as a revocation',
     async (service) => {
       const { session } = await openSession({ [service]: portal.address().port });
 

@@ -82,7 +82,7 @@ beforeAll(async () => {
 
 afterAll(closeClients);
 
-it.each(ALLOWED_OPERATIONS)('on %s, a paired device may only run %j', async (path, expected) => {
+it.each(ALLOWED_OPERATIONS)('limits a paired device on %s to %j', async (path, expected) => {
   expect(await listAllowedOperations(clients.paired, path)).toEqual(expected);
 });
 

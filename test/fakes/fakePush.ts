@@ -45,7 +45,9 @@ export function createFakePush(): FakePush {
       push.notifications.push(notification);
     },
     async cancelNotifications(branchId) {
-      push.notifications = push.notifications.filter((each) => each.branchId !== branchId);
+      push.notifications = push.notifications.filter(
+        (notification) => notification.branchId !== branchId,
+      );
     },
   };
   return push;

@@ -9,7 +9,6 @@ import { openMemorySession } from './memoryServerSession';
 import { DEFAULT_BRANCH } from './recordBuilders';
 
 export type { MemoryPos };
-export type MemoryServer = ReturnType<typeof createMemoryServer>;
 
 /** The server without Firebase: the production publish and pairing logic over in-memory storage. */
 export function createMemoryServer({ getTime = () => Date.now() } = {}) {

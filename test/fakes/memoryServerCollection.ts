@@ -43,7 +43,7 @@ export class MemoryCollection {
     let low = 0;
     let high = this.documents.length;
     while (low < high) {
-      const middle = (low + high) >>> 1;
+      const middle = Math.floor((low + high) / 2);
       if (isAfter(this.documents[middle]!, cursor)) high = middle;
       else low = middle + 1;
     }

@@ -1,7 +1,7 @@
 import type { FileStore, KeyValueStore } from '@/services/storage';
 
 /** Called before each change, and between the two halves of a file write. Throws to fail it. */
-export type WriteHook = (operation: 'write' | 'delete') => void;
+type WriteHook = (operation: 'write' | 'delete') => void;
 
 export function createMemoryKeyValueStore(beforeWrite?: WriteHook) {
   const values = new Map<string, string>();
@@ -34,7 +34,7 @@ export function createMemoryFileStore(beforeWrite?: WriteHook) {
   const store: FileStore = {
     readFile: async (directory, fileName) => texts.get(`${directory}/${fileName}`) ?? null,
     async writeFile(directory, fileName, text) {
-      for (const length of [text.length >> 1, text.length]) {
+      for (const length of [Math.floor(text.length / 2), text.length]) {
         beforeWrite?.('write');
         texts.set(`${directory}/${fileName}`, text.slice(0, length));
       }

@@ -3,7 +3,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 
-import { loadProductionEntry } from './productionEntry';
+import { loadProductionEntry } from '../support/productionEntry';
 
 // With an empty Jest cache, this file transforms every module of the app.
 jest.setTimeout(180_000);
@@ -19,11 +19,11 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
 beforeAll(() => loadProductionEntry());
 
-test('defines the background job before any view is mounted', () => {
+it('defines the background job before any view is mounted', () => {
   expect(defineTask).toHaveBeenCalledTimes(1);
 });
 
-test('boots a fresh install to the Welcome screen', async () => {
+it('boots a fresh install to the Welcome screen', async () => {
   const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
   const Root = getRootComponent();
   render(<Root />);

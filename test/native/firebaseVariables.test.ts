@@ -1,9 +1,9 @@
-import { FIREBASE_VARIABLES, loadProductionEntry } from './productionEntry';
+import { FIREBASE_VARIABLES, loadProductionEntry } from '../support/productionEntry';
 
 jest.mock('@/registerApp', () => ({ registerApp: jest.fn() }));
 
 beforeEach(() => jest.resetModules());
 
-test.each(Object.keys(FIREBASE_VARIABLES))('names %s when it is missing at start-up', (name) => {
+it.each(Object.keys(FIREBASE_VARIABLES))('names %s when it is missing at start-up', (name) => {
   expect(() => loadProductionEntry({ [name]: '' })).toThrow(name);
 });

@@ -11,17 +11,22 @@ import { createSyncedPhone, launchRuntime } from './testPhone';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-/** Launches the whole app on `services`. A second call in one test is a relaunch. */
-export async function renderApp(services, path = '/') {
-  if (screen.isDetached !== true) screen.unmount();
-  jest.mocked(AppState.addEventListener).mockClear();
-  const runtime = await launchRuntime(services);
+/** Mounts the whole app on `runtime`, whose state need not be loaded. */
+export async function renderRuntime(runtime, path = '/') {
   render(
     <RuntimeContext value={runtime}>
       <ExpoRoot context={getMockContext('./src/app')} location={path} />
     </RuntimeContext>,
   );
   await act(async () => {});
+}
+
+/** Launches the whole app on `services`. A second call in one test is a relaunch. */
+export async function renderApp(services, path = '/') {
+  if (screen.isDetached !== true) screen.unmount();
+  jest.mocked(AppState.addEventListener).mockClear();
+  const runtime = await launchRuntime(services);
+  await renderRuntime(runtime, path);
   return runtime;
 }
 

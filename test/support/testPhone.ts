@@ -25,6 +25,9 @@ export function startEffects(runtime) {
   cleanups.unshift(runtime.startEffects());
 }
 
+/** Runs the pending promise callbacks and the timers that are due. Requires fake timers. */
+export const flushTasks = () => jest.advanceTimersByTimeAsync(0);
+
 export const getBranch = (runtime, pos) => findBranch(runtime.branches.getState(), pos.branchId);
 export const syncBranch = (runtime, pos) => runtime.sync.getState().syncBranch(pos.branchId);
 
@@ -56,6 +59,15 @@ export async function createSyncedPhone(records = {}, { branch = {}, settings = 
   const runtime = await preparePhone(services, [pos], settings);
   server.requests.length = 0;
   return { server, pos, services, runtime };
+}
+
+/** Creates a synced phone, starts its effects and awaits its launch sync. Requires fake timers. */
+export async function createRunningPhone(records = {}, options = {}) {
+  const phone = await createSyncedPhone(records, options);
+  startEffects(phone.runtime);
+  await flushTasks();
+  phone.server.requests.length = 0;
+  return phone;
 }
 
 export async function readCachedRecords(cache, name) {

@@ -1,7 +1,6 @@
 import Big from 'big.js';
-import moment from 'moment-timezone';
 
-import { addDays, type BusinessCalendar } from '@contract/businessDate';
+import { addDays, getHourStart, type BusinessCalendar } from '@contract/businessDate';
 import type { IsoDate } from '@contract/fields';
 
 import type { Day } from './entities';
@@ -10,7 +9,7 @@ export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
 export function getDayStartTime(date: IsoDate, calendar: BusinessCalendar): number {
-  return moment.tz(date, calendar.timeZone).hour(calendar.dayStartHour).valueOf();
+  return Date.parse(getHourStart(date, 0, calendar));
 }
 
 export function createDay(date: IsoDate, calendar: BusinessCalendar): Day {

@@ -21,7 +21,7 @@ async function getPairingView({ pairingDisplay }: Terminal) {
 export type BranchView = ReturnType<typeof getBranchView>;
 export type PairingView = Awaited<ReturnType<typeof getPairingView>>;
 
-/** Always a new code: a phone that paired and then unpaired leaves no sign that it used the old one. */
+/** Creates a new code, because a phone that has since unpaired may have redeemed the page's. */
 async function createPreviewCode({ branch, client }: Terminal) {
   const codeText = JSON.stringify(await client.createPairingCode());
   return { branchId: branch.id, name: branch.name, codeText };

@@ -7,17 +7,17 @@ function createDisplay(serverOptions) {
   return { server, getCodeText: async () => (await display.getPairing()).codeText };
 }
 
-test('keeps a valid, unused code', async () => {
+it('keeps a valid, unused code', async () => {
   const { getCodeText } = createDisplay();
   expect(await getCodeText()).toBe(await getCodeText());
 });
 
-test('replaces an expired code', async () => {
+it('replaces an expired code', async () => {
   const { getCodeText } = createDisplay({ getTime: () => Date.now() - 301_000 });
   expect(await getCodeText()).not.toBe(await getCodeText());
 });
 
-test('replaces a redeemed code', async () => {
+it('replaces a redeemed code', async () => {
   const { server, getCodeText } = createDisplay();
   const codeText = await getCodeText();
   await server.backend.redeemPairing(JSON.parse(codeText));

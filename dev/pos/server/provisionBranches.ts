@@ -5,7 +5,7 @@ import { createBranch } from '../../../functions/src/branches';
 import { getAdminEnvironment } from '../../emulatorSettings';
 import type { DemoBranch } from '../demoBranches';
 
-/** Does the operator's part in the emulator. This is the simulator's only use of the Admin SDK. */
+/** Creates `branches` in the emulator. This is the simulator's only use of the Admin SDK. */
 export async function provisionBranches(branches: DemoBranch[]) {
   // Demo branches must never reach a real project, whatever the shell's environment names.
   Object.assign(process.env, getAdminEnvironment());

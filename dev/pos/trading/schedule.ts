@@ -37,8 +37,9 @@ export function createSaleTimes(branch: DemoBranch, now: number, random: Random)
   const times = [Math.max(getDayStartTime(today, branch), now - LATEST_SALE_AGE_MS)];
   for (const { startTime, durationMs, cumulativeWeight } of intervals) {
     const cumulativeCount = Math.round((branch.size.saleCount * cumulativeWeight) / totalWeight);
-    while (times.length < cumulativeCount)
+    while (times.length < cumulativeCount) {
       times.push(startTime + random.getInteger(0, durationMs - 1));
+    }
   }
   return times.sort((left, right) => left - right);
 }

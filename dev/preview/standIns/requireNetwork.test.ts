@@ -14,7 +14,7 @@ async function openSession() {
   return { server, pos, network, session };
 }
 
-test('an offline request fails without reaching the server', async () => {
+it('fails an offline request without reaching the server', async () => {
   const { server, network, session } = await openSession();
   network.setOnline(false);
 
@@ -22,14 +22,14 @@ test('an offline request fails without reaching the server', async () => {
   expect(server.requests.map(({ method }) => method)).toEqual(['redeemPairing']);
 });
 
-test('a response that arrives offline is dropped', async () => {
+it('drops a response that arrives offline', async () => {
   const { server, network, session } = await openSession();
   server.setRequestHook(() => network.setOnline(false));
 
   await expect(session.getBranch()).rejects.toThrow('offline');
 });
 
-test('a listener reports an offline change only after the reconnection', async () => {
+it('reports an offline change to a listener only after the reconnection', async () => {
   const { pos, network, session } = await openSession();
   const names = [];
   session.watchBranch(({ name }) => names.push(name), jest.fn());

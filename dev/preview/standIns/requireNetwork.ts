@@ -8,10 +8,12 @@ export function requireNetwork(backend: Backend, network: NetworkMonitor): Backe
   }
 
   /** The second check drops the response of a request that was in flight. */
-  function guardRequest<Args extends unknown[], Result>(send: (...args: Args) => Promise<Result>) {
+  function guardRequest<Args extends unknown[], Result>(
+    sendRequest: (...args: Args) => Promise<Result>,
+  ) {
     return async (...args: Args) => {
       await assertOnline();
-      return send(...args).finally(assertOnline);
+      return sendRequest(...args).finally(assertOnline);
     };
   }
 

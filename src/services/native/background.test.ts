@@ -12,22 +12,22 @@ function defineJob(job = async () => {}) {
   return { taskName, runTask };
 }
 
-test('reports a completed job as a success', async () => {
+it('reports a completed job as a success', async () => {
   expect(await defineJob().runTask()).toBe(BackgroundTaskResult.Success);
 });
 
-test('reports a rejected job as a failure', async () => {
+it('reports a rejected job as a failure', async () => {
   const { runTask } = defineJob(() => Promise.reject(new Error('Request timed out')));
   expect(await runTask()).toBe(BackgroundTaskResult.Failed);
 });
 
-test('registers the defined task with an interval in minutes', async () => {
+it('registers the defined task with an interval in minutes', async () => {
   const { taskName } = defineJob();
   await backgroundScheduler.setEnabled(true);
   expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
 });
 
-test('unregisters the defined task', async () => {
+it('unregisters the defined task', async () => {
   const { taskName } = defineJob();
   await backgroundScheduler.setEnabled(false);
   expect(unregisterTaskAsync).toHaveBeenCalledWith(taskName);

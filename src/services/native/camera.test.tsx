@@ -13,7 +13,7 @@ function renderCameraProps(props) {
   return CameraView.mock.lastCall[0];
 }
 
-test.each([
+it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'askable'],
   [{ granted: false, canAskAgain: false }, 'blocked'],
@@ -24,23 +24,23 @@ test.each([
   expect(await cameraService.requestPermission()).toBe(expected);
 });
 
-test('scans only QR codes for pairing', () => {
+it('scans only QR codes for pairing', () => {
   expect(renderCameraProps().barcodeScannerSettings.barcodeTypes).toEqual(['qr']);
 });
 
-test('scans retail barcodes instead of QR codes for a product', () => {
+it('scans retail barcodes instead of QR codes for a product', () => {
   const { barcodeTypes } = renderCameraProps({ codeKind: 'product' }).barcodeScannerSettings;
   expect(barcodeTypes).toEqual(expect.arrayContaining(['ean13', 'ean8', 'upc_a', 'code128']));
   expect(barcodeTypes).not.toContain('qr');
 });
 
-test('reports a UPC-A that iOS labels EAN-13 with its 12 printed digits', () => {
+it('reports a UPC-A that iOS labels EAN-13 with its 12 printed digits', () => {
   const onScan = jest.fn();
   renderCameraProps({ onScan }).onBarcodeScanned({ type: 'ean13', data: '036000291452' });
   expect(onScan).toHaveBeenCalledWith('036000291452');
 });
 
-test('reports a camera that cannot start', () => {
+it('reports a camera that cannot start', () => {
   const onError = jest.fn();
   renderCameraProps({ onError }).onMountError({ message: 'Camera is in use' });
   expect(onError).toHaveBeenCalled();

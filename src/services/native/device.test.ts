@@ -6,7 +6,7 @@ import { createDeviceService } from './device';
 jest.mock('expo-localization');
 jest.mock('expo-device', () => ({ deviceName: 'Device name', modelName: 'Model name' }));
 
-test.each([
+it.each([
   [{ languageCode: 'en', regionCode: 'US', decimalSeparator: '.' }, '1,123,000.5'],
   [{ languageCode: 'en', regionCode: 'IN', decimalSeparator: '.' }, '11,23,000.5'],
   [{ languageCode: 'de', regionCode: 'DE', decimalSeparator: ',' }, '1.123.000,5'],
@@ -20,7 +20,7 @@ test.each([
   expect(new Intl.NumberFormat(createDeviceService().locale).format(1123000.5)).toBe(expected);
 });
 
-test('uses the most specific name that the platform provides', () => {
+it('uses the most specific name that the platform provides', () => {
   getLocales.mockReturnValue([{}]);
   expect(createDeviceService().name).toBe(Platform.OS === 'ios' ? 'Model name' : 'Device name');
 });

@@ -1,6 +1,6 @@
 import { installFetchTimeout } from './fetchTimeout';
 
-test('aborts a request that gets no response', async () => {
+it('aborts a request that gets no response', async () => {
   globalThis.fetch = (_url, { signal }) =>
     new Promise((_resolve, reject) =>
       signal.addEventListener('abort', () => reject(signal.reason)),

@@ -9,42 +9,42 @@ afterEach(async () => {
   await fileStore.deleteDirectory('branch');
 });
 
-test('stores a file in the document directory, which the system does not evict', () => {
+it('stores a file in the document directory, which the system does not evict', () => {
   expect(new File(Paths.document, 'data/branch/sales.json').textSync()).toBe('["Café"]');
 });
 
-test('reads the latest content of a file', async () => {
+it('reads the latest content of a file', async () => {
   await fileStore.writeFile('branch', 'sales.json', '[]');
   expect(await fileStore.readFile('branch', 'sales.json')).toBe('[]');
 });
 
-test('lists the files that remain after a deletion', async () => {
+it('lists the files that remain after a deletion', async () => {
   await fileStore.writeFile('branch', 'products.json', '[]');
   await fileStore.deleteFile('branch', 'sales.json');
   expect(await fileStore.listFiles('branch')).toEqual(['products.json']);
 });
 
-test('measures a directory in bytes', async () => {
+it('measures a directory in bytes', async () => {
   expect(await fileStore.getDirectorySize('branch')).toBe(9);
 });
 
-test.each([
+it.each([
   ['readFile', null],
   ['deleteFile', undefined],
   ['listFiles', []],
   ['deleteDirectory', undefined],
   ['getDirectorySize', 0],
-])('%s resolves with %j for a deleted directory', async (method, expected) => {
+])('resolves %s with %j for a deleted directory', async (method, expected) => {
   await fileStore.deleteDirectory('branch');
   expect(await fileStore[method]('branch', 'sales.json')).toEqual(expected);
 });
 
-test('resolves with null for a file that cannot be decoded', async () => {
+it('resolves with null for a file that cannot be decoded', async () => {
   jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('Unknown encoding'));
   expect(await fileStore.readFile('branch', 'sales.json')).toBeNull();
 });
 
-test('rejects for a file that exists and cannot be read', async () => {
+it('rejects for a file that exists and cannot be read', async () => {
   const error = new Error('Operation not permitted');
   jest.spyOn(File.prototype, 'text').mockRejectedValue(error);
   jest.spyOn(File.prototype, 'bytes').mockRejectedValue(error);

@@ -15,31 +15,31 @@ beforeEach(() => {
   monitor = createNetworkMonitor();
 });
 
-test('is offline on a connected network without internet access', async () => {
+it('is offline on a connected network without internet access', async () => {
   getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: false });
   expect(await monitor.isOnline()).toBe(false);
 });
 
-test('shares one native subscription between listeners', () => {
+it('shares one native subscription between listeners', () => {
   monitor.onChange(jest.fn());
   monitor.onChange(listener);
   expect(addNetworkStateListener).toHaveBeenCalledTimes(1);
 });
 
-test('ignores events that repeat the current state', () => {
+it('ignores events that repeat the current state', () => {
   monitor.onChange(listener);
   [true, true, false, false, true].forEach(emitState);
   expect(listener.mock.calls).toEqual([[true], [false], [true]]);
 });
 
-test('does not call an unsubscribed listener', () => {
+it('does not call an unsubscribed listener', () => {
   const unsubscribe = monitor.onChange(listener);
   unsubscribe();
   emitState(false);
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('reads the state again when the app enters the foreground', async () => {
+it('reads the state again when the app enters the foreground', async () => {
   emitState(false);
   getNetworkStateAsync.mockResolvedValue({ isInternetReachable: true });
   const nextState = new Promise((resolve) => monitor.onChange(resolve));

@@ -1,4 +1,4 @@
-import '../../../test/native/moduleMocks';
+import '../../../test/support/nativeModuleMocks';
 
 import notifee, { AndroidVisibility, AuthorizationStatus, EventType } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -43,18 +43,18 @@ beforeEach(async () => {
 });
 
 describe('display', () => {
-  test('uses a private Android channel of the alert type', async () => {
+  it('uses a private Android channel of the alert type', async () => {
     const { android } = await displayAlert({ channel: 'dues' });
     expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({ id: 'dues' });
     expect(android).toMatchObject({ channelId: 'dues', visibility: AndroidVisibility.PRIVATE });
   });
 
-  test('omits undefined data values, which notifee rejects', async () => {
+  it('omits undefined data values, which notifee rejects', async () => {
     const { data } = await displayAlert({ target: { ...TARGET, businessDate: undefined } });
     expect(Object.keys(data)).not.toContain('businessDate');
   });
 
-  test('keeps markup in a product name as text', async () => {
+  it('keeps markup in a product name as text', async () => {
     const title = 'M&M <small>';
     const expected = Platform.OS === 'android' ? 'M&amp;M &lt;small>' : title;
     expect(await displayAlert({ title, body: title })).toMatchObject({
@@ -63,7 +63,7 @@ describe('display', () => {
     });
   });
 
-  test("cancels only the given branch's notifications", async () => {
+  it("cancels only the given branch's notifications", async () => {
     const first = await displayAlert({ branchId: 'a' });
     const second = await displayAlert({ branchId: 'ab' });
     notifee.getDisplayedNotifications.mockResolvedValue([{ id: first.id }, { id: second.id }, {}]);
@@ -73,13 +73,13 @@ describe('display', () => {
 });
 
 describe('taps', () => {
-  test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a tap from %s', async (source) => {
+  it.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a tap from %s', async (source) => {
     push.onOpen(listener);
     await emitEvent(await displayAlert(), { source });
     expect(listener.mock.calls).toEqual([[TARGET]]);
   });
 
-  test('buffers a tap while there is no listener', async () => {
+  it('buffers a tap while there is no listener', async () => {
     const unsubscribe = push.onOpen(jest.fn());
     unsubscribe();
     await emitEvent(await displayAlert());
@@ -87,7 +87,7 @@ describe('taps', () => {
     expect(listener.mock.calls).toEqual([[TARGET]]);
   });
 
-  test('reports a cold-start tap once when it also arrives as an event', async () => {
+  it('reports a cold-start tap once when it also arrives as an event', async () => {
     const notification = await displayAlert();
     notifee.getInitialNotification.mockResolvedValue({ notification });
     push.onOpen(listener);
@@ -95,7 +95,7 @@ describe('taps', () => {
     expect(listener.mock.calls).toEqual([[TARGET]]);
   });
 
-  test('does not repeat the initial notification in a restored process', async () => {
+  it('does not repeat the initial notification in a restored process', async () => {
     notifee.getInitialNotification.mockResolvedValue({ notification: await displayAlert() });
     push.onOpen(listener);
     await flushPromises();
@@ -104,27 +104,27 @@ describe('taps', () => {
     expect(listener.mock.calls).toEqual([[TARGET]]);
   });
 
-  test('reports a tap on each display of one summary id', async () => {
+  it('reports a tap on each display of one summary id', async () => {
     push.onOpen(listener);
     await emitEvent(await displayAlert({ target: null }));
     await emitEvent(await displayAlert({ target: null }));
     expect(listener.mock.calls).toEqual([[null], [null]]);
   });
 
-  test('reports a tap when storage fails', async () => {
+  it('reports a tap when storage fails', async () => {
     const rejectAccess = () => Promise.reject(new Error('Disk is full'));
     createPushService({ getItem: rejectAccess, setItem: rejectAccess }).onOpen(listener);
     await emitEvent(await displayAlert());
     expect(listener.mock.calls).toEqual([[TARGET]]);
   });
 
-  test('reports an invalid target as null', async () => {
+  it('reports an invalid target as null', async () => {
     push.onOpen(listener);
     await emitEvent(await displayAlert({ target: { ...TARGET, branchId: '../a' } }));
     expect(listener.mock.calls).toEqual([[null]]);
   });
 
-  test('ignores a dismissal', async () => {
+  it('ignores a dismissal', async () => {
     push.onOpen(listener);
     await emitEvent(await displayAlert(), { type: EventType.DISMISSED });
     expect(listener).not.toHaveBeenCalled();
@@ -139,7 +139,7 @@ describe('permission', () => {
     });
   }
 
-  test.each([
+  it.each([
     ['AUTHORIZED', 'granted'],
     ['PROVISIONAL', 'granted'],
     ['NOT_DETERMINED', 'undetermined'],
@@ -149,12 +149,12 @@ describe('permission', () => {
     expect(await push.getPermission()).toBe(expected);
   });
 
-  test('is denied on a system version without a prompt', async () => {
+  it('is denied on a system version without a prompt', async () => {
     setAuthorization('DENIED', 32);
     expect(await push.getPermission()).toBe('denied');
   });
 
-  test('stays denied after a refused request and a restart', async () => {
+  it('stays denied after a refused request and a restart', async () => {
     setAuthorization('DENIED');
     await push.requestPermission();
     expect(await createPushService(AsyncStorage).getPermission()).toBe('denied');

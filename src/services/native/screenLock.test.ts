@@ -11,7 +11,7 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 
-test.each([
+it.each([
   ['NONE', false],
   ['SECRET', true],
   ['BIOMETRIC_STRONG', true],
@@ -20,7 +20,7 @@ test.each([
   expect(await screenLockService.isEnrolled()).toBe(expected);
 });
 
-test.each([
+it.each([
   [{ success: true }, true],
   [{ success: false, error: 'user_cancel' }, false],
 ])('maps the authentication result %j to %s', async (result, expected) => {
@@ -37,7 +37,7 @@ describe('setSwitcherHidden', () => {
     android: [ScreenCapture.preventScreenCaptureAsync, ScreenCapture.allowScreenCaptureAsync],
   });
 
-  test.each([true, false])("sets the platform's protection to %s", async (isHidden) => {
+  it.each([true, false])("sets the platform's protection to %s", async (isHidden) => {
     let isProtected;
     enableProtection.mockImplementation(async () => (isProtected = true));
     disableProtection.mockImplementation(async () => (isProtected = false));

@@ -8,14 +8,14 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-test('writes a token that a background job can read on a locked phone', async () => {
+it('writes a token that a background job can read on a locked phone', async () => {
   await secureStore.setItem('key', 'token');
   expect(setItemAsync).toHaveBeenCalledWith('key', 'token', {
     keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   });
 });
 
-test('rejects on a keychain error instead of reporting a missing token', async () => {
+it('rejects on a keychain error instead of reporting a missing token', async () => {
   getItemAsync.mockRejectedValue(new Error('User interaction is not allowed'));
   await expect(secureStore.getItem('key')).rejects.toThrow('not allowed');
 });

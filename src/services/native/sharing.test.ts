@@ -19,23 +19,23 @@ const getSharedFiles = () => shareAsync.mock.calls.map(([uri]) => new File(uri))
 
 beforeEach(() => shareAsync.mockReset());
 
-test('shares the concatenated chunks as UTF-8', async () => {
+it('shares the concatenated chunks as UTF-8', async () => {
   await shareFile();
   expect(await getSharedFiles()[0].text()).toBe('Café,12.50');
 });
 
-test('replaces a longer file of the same name', async () => {
+it('replaces a longer file of the same name', async () => {
   await shareFile();
   await shareFile({ chunks: ['Tea'] });
   expect(await getSharedFiles()[1].text()).toBe('Tea');
 });
 
-test('opens one share sheet for a double tap', async () => {
+it('opens one share sheet for a double tap', async () => {
   await Promise.all([shareFile(), shareFile()]);
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
-test('shares a second file only after the first share sheet closes', async () => {
+it('shares a second file only after the first share sheet closes', async () => {
   const events = [];
   shareAsync.mockImplementation(async () => {
     events.push('open');
@@ -46,7 +46,7 @@ test('shares a second file only after the first share sheet closes', async () =>
   expect(events).toEqual(['open', 'close', 'open', 'close']);
 });
 
-test('does not share a partial file', async () => {
+it('does not share a partial file', async () => {
   async function* generateChunks() {
     yield 'Header';
     throw new Error('Partition is unreadable');
@@ -55,20 +55,20 @@ test('does not share a partial file', async () => {
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test('allows a retry after a failure', async () => {
+it('allows a retry after a failure', async () => {
   shareAsync.mockRejectedValueOnce(new Error('No activity'));
   await expect(shareFile()).rejects.toThrow();
   await expect(shareFile()).resolves.toBeUndefined();
 });
 
-test("deletes only the given branch's files", async () => {
+it("deletes only the given branch's files", async () => {
   await shareFile({ branchId: 'a' });
   await shareFile({ branchId: 'b' });
   await sharing.deleteSharedFiles('a');
   expect(getSharedFiles().map((file) => file.exists)).toEqual([false, true]);
 });
 
-test('opens no share sheet when the app entered the background during the export', async () => {
+it('opens no share sheet when the app entered the background during the export', async () => {
   function* generateChunks() {
     const [, handleChange] = AppState.addEventListener.mock.lastCall;
     handleChange('background');
@@ -78,7 +78,7 @@ test('opens no share sheet when the app entered the background during the export
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test('shares a message as text', async () => {
+it('shares a message as text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await sharing.shareMessage('Hello');
   expect(share).toHaveBeenCalledWith({ message: 'Hello' });

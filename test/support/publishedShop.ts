@@ -3,8 +3,8 @@ import Big from 'big.js';
 import type { CollectionName } from '@contract/collections';
 import { documentSchemas, type RecordOf } from '@contract/documents';
 
-import { createMemoryServer } from '../../../test/fakes/memoryServer';
-import { createShop } from '../createShop';
+import { createShop } from '../../dev/pos/createShop';
+import { createMemoryServer } from '../fakes/memoryServer';
 
 export function sumBy<Item>(items: Item[], getValue: (item: Item) => Big.BigSource): string {
   return items.reduce((sum, item) => sum.plus(getValue(item)), new Big(0)).toFixed();
@@ -28,5 +28,5 @@ export function createPublishedShop(options: Parameters<typeof createShop>[0]) {
     );
   }
 
-  return { shop, publish: pos.publish, getRecords };
+  return { shop, publishRequest: pos.publish, getRecords };
 }

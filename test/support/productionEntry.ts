@@ -1,4 +1,4 @@
-import './moduleMocks';
+import './nativeModuleMocks';
 
 export const FIREBASE_VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
