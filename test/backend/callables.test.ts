@@ -2,8 +2,8 @@ import { setLogLevel } from 'firebase/firestore/lite';
 
 import { getApiKeys, getDevices, getPairingCodes } from '../../functions/src/database';
 import { hashSecret } from '../../functions/src/secrets';
-import { closeClients, createClient, pairDevice } from './emulatorDevice';
-import { createEmulatorPos, getAdminFirestore } from './emulatorPos';
+import { closeClients, createClient, pairDevice } from '../support/emulatorDevice';
+import { createEmulatorPos, getAdminFirestore } from '../support/emulatorPos';
 
 const REVOKED = { code: 'functions/permission-denied', details: { reason: 'revoked' } };
 const EXPIRED = { details: { reason: 'expired' } };

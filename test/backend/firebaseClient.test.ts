@@ -12,7 +12,7 @@ import { EMULATOR_HOST, EMULATOR_PORTS } from '../../dev/emulatorSettings';
 import { createFakeServices } from '../fakes/fakeServices';
 import { buildSale } from '../fakes/recordBuilders';
 import { preparePhone, getBranch, readCachedIds } from '../support/testPhone';
-import { createEmulatorPos } from './emulatorPos';
+import { createEmulatorPos } from '../support/emulatorPos';
 
 const sessions = [];
 afterEach(() => Promise.all(sessions.splice(0).map((session) => session.close())));

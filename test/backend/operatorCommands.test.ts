@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { getAdminEnvironment } from '../../dev/emulatorSettings';
 import { rotateApiKey } from '../../functions/src/branches';
-import { createEmulatorPos, getAdminFirestore, sendPosRequest } from './emulatorPos';
+import { createEmulatorPos, getAdminFirestore, sendPosRequest } from '../support/emulatorPos';
 
 async function runScript(command) {
   const env = { ...process.env, ...getAdminEnvironment() };

@@ -1,5 +1,5 @@
 import { getPosApiUrl } from '../../dev/emulatorSettings';
-import { createEmulatorPos, sendPosRequest } from './emulatorPos';
+import { createEmulatorPos, sendPosRequest } from '../support/emulatorPos';
 
 let pos;
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { closeClients, pairDevice } from './emulatorDevice';
-import { createEmulatorPos, sendPosRequest } from './emulatorPos';
+import { closeClients, pairDevice } from '../support/emulatorDevice';
+import { createEmulatorPos, sendPosRequest } from '../support/emulatorPos';
 
 const EXAMPLE_PATTERN =
   /```http\n(?<method>[A-Z]+) (?<path>\S+)\n(?<body>[^`]*)```\s+```http\nHTTP\/1.1 (?<status>\d+).*\n(?<expected>[^`]*)```/g;

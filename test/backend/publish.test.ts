@@ -13,8 +13,8 @@ import {
   buildSale,
   buildSnapshot,
 } from '../fakes/recordBuilders';
-import { closeClients, pairDevice } from './emulatorDevice';
-import { createEmulatorPos, getAdminFirestore } from './emulatorPos';
+import { closeClients, pairDevice } from '../support/emulatorDevice';
+import { createEmulatorPos, getAdminFirestore } from '../support/emulatorPos';
 
 /** Writes one document to each collection; the party's balance derives the alert. */
 const FULL_BODY = {

@@ -13,8 +13,8 @@ import {
 
 import { COLLECTION_NAMES } from '@contract/collections';
 
-import { closeClients, createClient, pairDevice } from './emulatorDevice';
-import { createEmulatorPos, getAdminFirestore } from './emulatorPos';
+import { closeClients, createClient, pairDevice } from '../support/emulatorDevice';
+import { createEmulatorPos, getAdminFirestore } from '../support/emulatorPos';
 
 const OPERATIONS = {
   get: (reference) => getDoc(reference),

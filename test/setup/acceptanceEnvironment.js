@@ -3,7 +3,7 @@ const { JSDOM } = require('jsdom');
 const tsx = require('tsx/cjs/api');
 
 const { createEmulatorPos, getAdminFirestore } = tsx.require(
-  '../backend/emulatorPos',
+  '../support/emulatorPos',
   module.filename,
 );
 
