@@ -11,6 +11,7 @@ import {
   failRequests,
   flushTasks,
   getBranch,
+  readCachedIds,
   startEffects,
   syncBranch,
 } from '../../test/support/testPhone';
@@ -55,6 +56,13 @@ it('notifies once when all sources report one alert', async () => {
   await Promise.all([syncBranch(runtime, pos), services.background.runJob(), flushTasks()]);
 
   expect(getNotificationTitles(services)).toHaveLength(1);
+});
+
+it('loads no business records in manual mode', async () => {
+  const { pos, runtime } = await startAlertPhone();
+  await publishSale(pos);
+  expect(await readCachedIds(runtime, pos, 'alerts')).toHaveLength(1);
+  expect(await readCachedIds(runtime, pos, 'sales')).toEqual([]);
 });
 
 it('does not wait for a running sync', async () => {
