@@ -59,6 +59,16 @@ it('writes nothing for a retried request', async () => {
   expect(await readDocuments('alerts')).toHaveLength(1);
 });
 
+it.each([
+  ['lowStock', 'products', buildProduct({ stock: '6' }), { stock: '5' }],
+  ['dueOpened', 'parties', buildParty({ balance: '0' }), { balance: '60' }],
+  ['dueSettled', 'parties', buildParty({ balance: '60' }), { balance: '0' }],
+])('derives %s from the stored version of the record', async (type, name, record, changes) => {
+  await pos.publish({ isBackfill: true, [name]: [record] });
+  await pos.publish({ [name]: [{ ...record, ...changes }] });
+  expect(await readDocuments('alerts')).toMatchObject([{ type }]);
+});
+
 it('advances lastPublishedAt but no collection for an empty request', async () => {
   const readBranch = async () => (await firestore.doc(`branches/${pos.branchId}`).get()).data();
   const { updatedAt } = await pos.publish({ sales: [buildSale()] });

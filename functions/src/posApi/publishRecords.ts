@@ -12,13 +12,13 @@ import { runBranchTransaction, type PosContext } from './branchTransaction';
 export async function publishRecords(context: PosContext, body: unknown): Promise<PublishResponse> {
   const { response } = await runBranchTransaction(context, async (branch, transaction) => {
     const publication = parsePublication(body, branch);
-    const [dataByChange, deviceThresholds] = await Promise.all([
+    const [dataByPath, deviceThresholds] = await Promise.all([
       readStoredData(context, transaction, publication),
       readDeviceThresholds(context, transaction, publication),
     ]);
     const plan = planPublish(publication, {
       branch,
-      getStoredData: (change) => dataByChange.get(change),
+      getStoredData: (change) => dataByPath.get(change.path),
       deviceThresholds,
       time: Date.now(),
     });
@@ -40,7 +40,7 @@ async function readStoredData(
     getRecordReference(firestore, branchId, collection, id),
   );
   const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-  return new Map(changes.map((change, index) => [change, snapshots[index]?.data()]));
+  return new Map(changes.map((change, index) => [change.path, snapshots[index]?.data()]));
 }
 
 async function readDeviceThresholds(
