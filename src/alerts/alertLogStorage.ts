@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { AlertLog } from '@/domain/alertLog';
-import { FORMAT_VERSION } from '@/lib/formatVersion';
+import { serializeWithVersion } from '@/lib/formatVersion';
 import { parseJson } from '@/lib/parseJson';
 import type { KeyValueStore } from '@/services/storage';
 
@@ -17,7 +17,7 @@ export async function loadAlertLog(store: KeyValueStore, branchId: string): Prom
 }
 
 export function saveAlertLog(store: KeyValueStore, branchId: string, log: AlertLog): Promise<void> {
-  const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...log });
+  const text = serializeWithVersion(log);
   return store.setItem(getStorageKey(branchId), text);
 }
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { FORMAT_VERSION } from '@/lib/formatVersion';
+import { serializeWithVersion } from '@/lib/formatVersion';
 import type { KeyValueStore } from '@/services/storage';
 import type { CollectionName } from '@contract/collections';
 import type { IsoDate } from '@contract/fields';
@@ -36,7 +36,7 @@ export async function openIndexStorage(
   }
 
   async function saveIndex(nextIndex: CacheIndex): Promise<void> {
-    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...nextIndex });
+    const text = serializeWithVersion(nextIndex);
     await keyValueStore.setItem(storageKey, text);
     publishIndex(nextIndex);
   }

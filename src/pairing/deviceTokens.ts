@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { coalesceCalls } from '@/lib/coalesceCalls';
-import { FORMAT_VERSION } from '@/lib/formatVersion';
+import { serializeWithVersion } from '@/lib/formatVersion';
 import { parseJson } from '@/lib/parseJson';
 import type { Services } from '@/services';
 import { deviceCredentialsSchema, type DeviceCredentials } from '@contract/callables';
@@ -32,10 +32,7 @@ export function createDeviceTokens({
     return queueMutex.runExclusive(async () => {
       const devices = editDevices(await readQueue());
       if (devices.length === 0) return secureStore.removeItem(QUEUE_KEY);
-      return secureStore.setItem(
-        QUEUE_KEY,
-        JSON.stringify({ formatVersion: FORMAT_VERSION, devices }),
-      );
+      return secureStore.setItem(QUEUE_KEY, serializeWithVersion({ devices }));
     });
   }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FORMAT_VERSION } from '@/lib/formatVersion';
+import { serializeWithVersion } from '@/lib/formatVersion';
 import { parseJson } from '@/lib/parseJson';
 import type { KeyValueStore } from '@/services/storage';
 import { branchProfileSchema, type BranchDocument } from '@contract/branch';
@@ -54,7 +54,7 @@ export async function loadPairings(store: KeyValueStore): Promise<Pairing[]> {
 }
 
 export function savePairing(store: KeyValueStore, pairing: Pairing): Promise<void> {
-  const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...pairing });
+  const text = serializeWithVersion(pairing);
   return store.setItem(KEY_PREFIX + pairing.profile.id, text);
 }
 

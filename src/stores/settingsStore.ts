@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { parseSettings, type Settings } from '@/domain/settings';
-import { FORMAT_VERSION } from '@/lib/formatVersion';
+import { serializeWithVersion } from '@/lib/formatVersion';
 import { parseJson } from '@/lib/parseJson';
 import type { KeyValueStore } from '@/services/storage';
 
@@ -25,7 +25,7 @@ export function createSettingsStore(storage: KeyValueStore, toasts: ToastStore) 
 
     async updateSettings(changes) {
       set(changes);
-      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...parseSettings(get()) });
+      const text = serializeWithVersion(parseSettings(get()));
       try {
         await storage.setItem(STORAGE_KEY, text);
       } catch {
