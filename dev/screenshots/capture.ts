@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -12,19 +13,20 @@ import type { Scenario } from './scenario';
 import { buildStartingState, type StartingState, type StateName } from './states/startingState';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const WORKER_COUNT = Math.min(availableParallelism(), 4);
 
-/** Resolves with the scenarios whose full name, `<file name>-<name>`, contains `nameFilter`. */
-async function findScenarios(nameFilter: string): Promise<Scenario[]> {
+/** Resolves with the scenarios whose full name, `<file name>-<name>`, matches `namePattern`. */
+async function findScenarios(namePattern: RegExp): Promise<Scenario[]> {
   const matches: Scenario[] = [];
   for (const fileName of await readdir(SCENARIO_DIRECTORY)) {
     const fileUrl = pathToFileURL(path.join(SCENARIO_DIRECTORY, fileName));
     const { scenarios }: { scenarios: Scenario[] } = await import(fileUrl.href);
     for (const scenario of scenarios) {
       const name = `${path.parse(fileName).name}-${scenario.name}`;
-      if (name.includes(nameFilter)) matches.push({ ...scenario, name });
+      if (namePattern.test(name)) matches.push({ ...scenario, name });
     }
   }
-  if (matches.length === 0) throw new Error(`No scenario name contains "${nameFilter}".`);
+  if (matches.length === 0) throw new Error(`No scenario name matches ${namePattern}.`);
   return matches;
 }
 
@@ -47,7 +49,7 @@ async function prepareStates(scenarios: Scenario[], router: Router) {
 
 async function main(): Promise<void> {
   const options = parseOptions();
-  const scenarios = await findScenarios(options.nameFilter);
+  const scenarios = await findScenarios(options.namePattern);
   const router = Router();
   console.log('Bundling the app and building the starting states…');
   const [site, jobs] = await Promise.all([
@@ -58,19 +60,18 @@ async function main(): Promise<void> {
   let failureCount = 0;
   try {
     const browser = await launchChromium();
-    for (const { scenario, state } of jobs) {
-      const startTime = performance.now();
-      const errors = await captureScenario(scenario, {
-        browser,
-        baseUrl: site.url,
-        state,
-        options,
-      });
-      const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
-      console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} ${scenario.name} (${seconds} s)`);
-      for (const error of errors) console.error(error.replace(/^/gm, '     '));
-      if (errors.length > 0) failureCount += 1;
-    }
+    // The workers share one iterator, so each job runs once.
+    const queue = jobs.values();
+    const runWorker = async () => {
+      for (const { scenario, state } of queue) {
+        const context = { browser, baseUrl: site.url, state, options };
+        const errors = await captureScenario(scenario, context);
+        console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} ${scenario.name}`);
+        for (const error of errors) console.error(error.replace(/^/gm, '     '));
+        if (errors.length > 0) failureCount += 1;
+      }
+    };
+    await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
     await browser.close();
   } finally {
     await site.stop();

@@ -67,9 +67,11 @@ async function runScenario(page: Page, scenario: Scenario, context: CaptureConte
     await waitUntilStable();
     await page.screenshot({ path: getImagePath(scenario.name, theme, options) });
   }
+  const faults = await page.evaluate(() => window.harness.auditControls());
+  if (faults.length > 0) throw new Error(faults.join('\n'));
 }
 
-/** Writes the images of `scenario`, and resolves with its step, console and page errors. */
+/** Writes the images of `scenario`, and resolves with its step, audit, console and page errors. */
 export async function captureScenario(scenario: Scenario, context: CaptureContext) {
   const { width, height, themes } = context.options;
   const page = await context.browser.newPage({

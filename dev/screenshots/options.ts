@@ -29,5 +29,6 @@ export function parseOptions() {
   }
   const { only, width, height, theme, output, 'font-scale': fontScale } = result.data;
   const themes = theme ? [theme] : THEMES;
-  return { nameFilter: only, width, height, themes, fontScale, outputDirectory: output };
+  const namePattern = new RegExp(only);
+  return { namePattern, width, height, themes, fontScale, outputDirectory: output };
 }

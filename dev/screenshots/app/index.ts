@@ -7,6 +7,7 @@ import { createFakeServices, type FakeServices } from '../../../test/fakes/fakeS
 import { restoreServer } from '../states/serverSnapshot';
 import type { StartingState, StateName } from '../states/startingState';
 import { restoreStorage } from '../states/storageSnapshot';
+import { auditControls } from './auditControls';
 import { createPageControls, type PageControls } from './controls';
 import { applyFontScale } from './fontScale';
 import { addPicture } from './viewfinderPicture';
@@ -43,6 +44,7 @@ const harness = {
   callControl: (name: keyof PageControls, args: unknown[]) =>
     void Reflect.apply(controls[name], controls, args),
   waitUntilStable,
+  auditControls,
 };
 
 declare global {

@@ -1,19 +1,11 @@
-import { getBalanceStatus, type BalanceStatus } from '@/domain/dues';
-import type { PartyKind } from '@/domain/ledger';
-
 import { buildParty } from '../../../test/fakes/recordBuilders';
-import type { GetRecords, Scenario } from '../scenario';
+import type { Scenario } from '../scenario';
+import { createPressStep } from '../steps';
 
 const CUSTOMERS_PATH = '/accounts?view=customers';
-
-const createLedgerPath = (kind: PartyKind, status: BalanceStatus) => (getRecords: GetRecords) => {
-  const party = getRecords('parties').find(
-    (each) => each.kind === kind && getBalanceStatus(each) === status,
-  );
-  if (!party) throw new Error(`The starting state has no ${kind} with balance status "${status}"`);
-  return `/ledger?id=${encodeURIComponent(party.id)}`;
-};
-const getDebtorPath = createLedgerPath('customer', 'owed');
+const SUPPLIERS_PATH = '/accounts?view=suppliers';
+/** The first match is the party with the largest balance. */
+const UNPAID_ROW = /Oldest unpaid/;
 
 const listViewStates = (view: string): Scenario[] => {
   const states: Scenario[] = [
@@ -43,7 +35,7 @@ export const scenarios: Scenario[] = [
     path: CUSTOMERS_PATH,
     beforeLaunch: ({ controls }) => controls.hangRequests({ collection: 'ledger' }),
   },
-  { name: 'suppliers', state: 'synced', path: '/accounts?view=suppliers' },
+  { name: 'suppliers', state: 'synced', path: SUPPLIERS_PATH },
   {
     name: 'customers-search',
     state: 'synced',
@@ -56,13 +48,23 @@ export const scenarios: Scenario[] = [
     path: CUSTOMERS_PATH,
     steps: ({ page }) => page.getByRole('searchbox').fill('observatory'),
   },
-  { name: 'ledger-customer', state: 'synced', path: getDebtorPath },
-  { name: 'ledger-supplier', state: 'synced', path: createLedgerPath('supplier', 'owed') },
+  {
+    name: 'ledger-customer',
+    state: 'synced',
+    path: CUSTOMERS_PATH,
+    steps: createPressStep(UNPAID_ROW),
+  },
+  {
+    name: 'ledger-supplier',
+    state: 'synced',
+    path: SUPPLIERS_PATH,
+    steps: createPressStep(UNPAID_ROW),
+  },
   {
     name: 'ledger-share',
     state: 'synced',
-    path: getDebtorPath,
-    steps: ({ page }) => page.getByRole('button', { name: 'Share' }).click(),
+    path: CUSTOMERS_PATH,
+    steps: createPressStep(UNPAID_ROW, 'Share'),
   },
   {
     name: 'ledger-no-entries',

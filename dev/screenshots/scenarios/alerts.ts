@@ -1,6 +1,7 @@
 import { buildParty, buildProduct, buildSale } from '../../../test/fakes/recordBuilders';
 import { START_TIME } from '../clock';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { createPressStep } from '../steps';
 
 const START_INSTANT = new Date(START_TIME).toISOString();
 
@@ -40,7 +41,14 @@ const ALERTS = { state: 'allSynced', path: '/alerts' } as const;
 const SETTINGS = { state: 'allSynced', path: '/settings' } as const;
 
 export const scenarios: Scenario[] = [
-  { ...ALERTS, name: 'list', steps: publishAlerts },
+  {
+    name: 'list',
+    state: 'allSynced',
+    async steps(context) {
+      await createPressStep(/^Alerts/)(context);
+      await publishAlerts(context);
+    },
+  },
   { name: 'bell', state: 'allSynced', steps: publishAlerts },
   {
     ...ALERTS,

@@ -1,7 +1,8 @@
 import { getStockStatus, type StockStatus } from '@/domain/stock';
 
 import { buildProduct } from '../../../test/fakes/recordBuilders';
-import type { GetRecords, Scenario, ScenarioContext } from '../scenario';
+import type { Scenario, ScenarioContext } from '../scenario';
+import { openSearchResult } from '../steps';
 
 const SHARED_BARCODE = '036000291452';
 const STOCK_STATUSES: StockStatus[] = ['sufficient', 'low', 'out', 'untracked'];
@@ -11,10 +12,9 @@ const createSegmentStep =
   ({ page }: ScenarioContext) =>
     page.getByRole('tab', { name }).click();
 
-function findProductPath(getRecords: GetRecords, status: StockStatus): string {
-  const product = getRecords('products').find((each) => getStockStatus(each) === status);
-  if (!product) throw new Error(`The starting state has no product with stock status "${status}"`);
-  return `/product?id=${encodeURIComponent(product.id)}`;
+function openProduct(context: ScenarioContext, status: StockStatus) {
+  const product = context.getRecords('products').find((each) => getStockStatus(each) === status);
+  return openSearchResult(context, product?.sku);
 }
 
 function publishProductsWithSharedBarcode({ controls }: ScenarioContext) {
@@ -52,7 +52,8 @@ export const scenarios: Scenario[] = [
   ...STOCK_STATUSES.map((status): Scenario => ({
     name: `product-${status}`,
     state: 'synced',
-    path: (getRecords) => findProductPath(getRecords, status),
+    path: '/inventory',
+    steps: (context) => openProduct(context, status),
   })),
   { name: 'product-extreme', state: 'extreme', path: '/product?id=product-0' },
   { name: 'product-negative', state: 'extreme', path: '/product?id=product-5' },

@@ -3,6 +3,7 @@ import type { Sale } from '@contract/documents';
 import { buildSale } from '../../../test/fakes/recordBuilders';
 import { START_TIME } from '../clock';
 import type { GetRecords, Scenario, ScenarioContext } from '../scenario';
+import { openSearchResult } from '../steps';
 
 const LONG_SALE_LINES = Array.from({ length: 5000 }, (_, index) => ({
   productId: `product-${index}`,
@@ -13,8 +14,10 @@ const LONG_SALE_LINES = Array.from({ length: 5000 }, (_, index) => ({
 }));
 
 function createPathGetter(isMatch: (sale: Sale) => boolean, branchId?: string) {
-  return (getRecords: GetRecords) =>
-    `/sale?id=${encodeURIComponent(getRecords('sales', branchId).findLast(isMatch)?.id ?? '')}`;
+  return (getRecords: GetRecords) => {
+    const sale = getRecords('sales', branchId).findLast(isMatch);
+    return `/sale?id=${encodeURIComponent(sale?.id ?? '')}&date=${sale?.businessDate}`;
+  };
 }
 
 const openReceipt = ({ page }: ScenarioContext) =>
@@ -36,17 +39,33 @@ function createPublishedScenario(
   };
 }
 
-const getPartialPath = createPathGetter(
-  ({ paymentStatus, lines }) => paymentStatus === 'partial' && lines.length === 3,
-);
+function openPartialSale(context: ScenarioContext) {
+  const sale = context
+    .getRecords('sales')
+    .findLast(({ paymentStatus, lines }) => paymentStatus === 'partial' && lines.length === 3);
+  return openSearchResult(context, sale?.number);
+}
 
 export const scenarios: Scenario[] = [
-  { name: 'partial', state: 'synced', path: getPartialPath },
-  { name: 'receipt', state: 'synced', path: getPartialPath, steps: openReceipt },
+  { name: 'partial', state: 'synced', path: '/sales', steps: openPartialSale },
+  {
+    name: 'receipt',
+    state: 'synced',
+    path: '/sales',
+    async steps(context) {
+      await openPartialSale(context);
+      await openReceipt(context);
+    },
+  },
   { name: 'return', state: 'synced', path: createPathGetter(({ total }) => Number(total) < 0) },
   { name: 'extreme', state: 'extreme', path: '/sale?id=sale-1' },
   { name: 'extreme-receipt', state: 'extreme', path: '/sale?id=sale-1', steps: openReceipt },
-  { name: 'deleted', state: 'synced', path: '/sale?id=deleted' },
+  {
+    name: 'deleted',
+    state: 'synced',
+    path: '/sale?id=deleted',
+    steps: ({ page }) => page.getByText('Sale not found').waitFor(),
+  },
   {
     name: 'japanese-receipt',
     state: 'allSynced',

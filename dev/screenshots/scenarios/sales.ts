@@ -17,15 +17,27 @@ export const scenarios: Scenario[] = [
   { ...SALES_TAB, name: 'date-sheet', steps: ({ page }) => pressButton(page, 'Dates:') },
   {
     ...SALES_TAB,
+    name: 'sheet-closed',
+    async steps({ page }) {
+      const closeActions = [
+        () => pressButton(page, 'Close'),
+        () => page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } }),
+        () => page.getByRole('radio', { name: 'Unpaid' }).click(),
+      ];
+      for (const closeSheet of [...closeActions, ...closeActions]) {
+        await pressButton(page, 'Status:');
+        await closeSheet();
+        await page.getByRole('dialog').waitFor({ state: 'detached' });
+      }
+    },
+  },
+  {
+    ...SALES_TAB,
     name: 'filtered-scrolled',
     path: '/sales?from=2027-01-02&to=2027-01-08&status=paid',
     async steps({ page }) {
-      const olderHeading = page.getByRole('heading', { name: /[2-5] Jan/ }).first();
-      await page.mouse.move(160, 500);
-      for (let stepCount = 0; stepCount < 200 && !(await olderHeading.isVisible()); stepCount++) {
-        await page.mouse.wheel(0, 700);
-      }
-      await olderHeading.waitFor();
+      await page.getByRole('button', { name: 'INV-' }).first().hover();
+      for (let stepCount = 0; stepCount < 15; stepCount++) await page.mouse.wheel(0, 700);
     },
   },
   {

@@ -1,20 +1,17 @@
 import type { Scenario, ScenarioContext } from '../scenario';
+import { createPressStep } from '../steps';
 
-const openClearDialog = ({ page }: ScenarioContext) =>
-  page.getByRole('button', { name: 'Clear cached data' }).click();
+const openClearDialog = createPressStep('Clear cached data');
 
 const removeScreenLock = ({ controls }: ScenarioContext) =>
   controls.setScreenLockResult('notEnrolled');
 
 const variants: Omit<Scenario, 'state'>[] = [
-  { name: 'automatic' },
+  { name: 'automatic', path: '/', steps: createPressStep('Settings') },
   { name: 'live', settings: { syncMode: 'live' } },
   { name: 'manual', settings: { syncMode: 'manual' } },
   { name: 'about', steps: ({ page }) => page.getByText('Version').scrollIntoViewIfNeeded() },
-  {
-    name: 'appearance',
-    steps: ({ page }) => page.getByRole('button', { name: 'Appearance' }).click(),
-  },
+  { name: 'appearance', steps: createPressStep('Appearance') },
   { name: 'clear-cache', steps: openClearDialog },
   {
     name: 'clear-cache-revoked',
@@ -35,7 +32,7 @@ const variants: Omit<Scenario, 'state'>[] = [
 ];
 
 export const scenarios: Scenario[] = variants.map((variant) => ({
-  ...variant,
   state: 'synced',
   path: '/settings',
+  ...variant,
 }));

@@ -17,6 +17,7 @@ export const scenarios: Scenario[] = [
     path: '/sales',
     beforeLaunch: ({ controls }) =>
       controls.hangRequests({ method: 'getPage', collection: 'sales', afterCount: 3 }),
+    steps: ({ page }) => page.getByText('Loading sales history').waitFor(),
   },
   {
     name: 'stale',
