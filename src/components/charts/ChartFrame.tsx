@@ -11,6 +11,7 @@ import { useMeasuredWidth } from '../useMeasuredWidth';
 import {
   formatAxisValue,
   getNearestIndex,
+  selectAxisLabels,
   summarizeSeries,
   type ChartSeries,
   type XScale,
@@ -21,6 +22,8 @@ import { usePointSelection } from './usePointSelection';
 const CHART_HEIGHT = 172;
 /** Padding y labels to this length aligns them left and makes `PLOT_INSET.left` constant. */
 const Y_LABEL_LENGTH = 5;
+/** Moves the last x label away from the card's edge, so that it ends with the plot. */
+const LAST_LABEL_PADDING = { point: '\u00a0'.repeat(2), band: '\u00a0'.repeat(4) };
 /** The distance that the library leaves between the edges of its canvas and the plot. */
 const PLOT_INSET = { left: 46, right: 15 };
 /** The canvas extends into the card's padding, so that its content aligns with the title. */
@@ -34,6 +37,7 @@ interface CanvasProps {
   height: number;
   theme: CartesianChartTheme;
   legend: false;
+  labelStrategy: 'show';
   showHorizontalGridLines: true;
   formatXLabel: (value: unknown, index: number) => string;
   formatYLabel: (value: number) => string;
@@ -71,6 +75,7 @@ export function ChartFrame({
   const { selection, gesture } = usePointSelection(pointLabels, (x) =>
     getNearestIndex((x - PLOT_INSET.left) / plotWidth, labels.length, scale),
   );
+  const axisLabels = selectAxisLabels(labels, plotWidth);
   const summaries = series.map((item) => summarizeSeries(item, pointLabels, format));
 
   const canvasProps: CanvasProps = {
@@ -85,8 +90,10 @@ export function ChartFrame({
       typography: { fontFamily: FONT_FAMILIES.mono, axisLabelSize: 10 },
     },
     legend: false,
+    labelStrategy: 'show',
     showHorizontalGridLines: true,
-    formatXLabel: (_value, index) => labels[index] ?? '',
+    formatXLabel: (_value, index) =>
+      `${axisLabels[index]}${index === labels.length - 1 ? LAST_LABEL_PADDING[scale] : ''}`,
     formatYLabel: (value) => formatAxisValue(value, format.locale).padEnd(Y_LABEL_LENGTH, '\u00a0'),
   };
 

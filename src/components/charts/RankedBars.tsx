@@ -12,7 +12,7 @@ import { Typography } from '../Typography';
 
 interface RankedBarsProps {
   /** In display order. */
-  items: readonly { label: string; value: Decimal; onPress?: () => void }[];
+  items: readonly { label: string; value: Decimal; onPress: () => void }[];
 }
 
 /** Horizontal bars below their labels. In the library's layout, long labels shrink the plot. */
@@ -21,28 +21,17 @@ export function RankedBars({ items }: RankedBarsProps) {
   const maxValue = Math.max(0, ...items.map(({ value }) => Number(value)));
   return (
     <View>
-      {items.map(({ label, value, onPress }, index) => {
-        const content = (
-          <>
-            <SplitRow>
-              <Typography style={styles.label}>{label}</Typography>
-              <Typography variant="mono" tone="textMuted">
-                {formatQuantity(value, locale)}
-              </Typography>
-            </SplitRow>
-            <ProgressBar fraction={Number(value) / maxValue} height={6} />
-          </>
-        );
-        return onPress ? (
-          <Touchable key={index} onPress={onPress} style={styles.item}>
-            {content}
-          </Touchable>
-        ) : (
-          <View key={index} accessible style={styles.item}>
-            {content}
-          </View>
-        );
-      })}
+      {items.map(({ label, value, onPress }, index) => (
+        <Touchable key={index} onPress={onPress} style={styles.item}>
+          <SplitRow>
+            <Typography style={styles.label}>{label}</Typography>
+            <Typography variant="mono" tone="textMuted">
+              {formatQuantity(value, locale)}
+            </Typography>
+          </SplitRow>
+          <ProgressBar fraction={Number(value) / maxValue} height={6} />
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -53,8 +53,6 @@ export function TrendChart(props: ChartProps & { series: readonly TrendSeries[] 
           xKey="x"
           series={lines}
           yDomain={getYDomain(series.flatMap(({ values }) => values.map(Number)))}
-          labelStrategy="skip"
-          labelMinGap={14}
           selectedIndex={selectedIndex}
           crosshair
           activeDot={{ radius: 5, fill: 'series', ...dotOutline }}

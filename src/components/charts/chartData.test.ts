@@ -1,4 +1,10 @@
-import { formatAxisValue, getNearestIndex, getYDomain, summarizeSeries } from './chartData';
+import {
+  formatAxisValue,
+  getNearestIndex,
+  getYDomain,
+  selectAxisLabels,
+  summarizeSeries,
+} from './chartData';
 
 test.each([
   [0, 'en-US', '0'],
@@ -20,11 +26,20 @@ test.each([
 });
 
 test.each([
-  [[0, -25, 0], -25, 2.5],
+  [[0, -25, 0], -30, 10],
   [[0, 0], 0, 3],
-  [[40, 90], 0, 90],
+  [[40, 90], 0, 100],
+  [[6400], 0, 8000],
+  [[1210], 0, 1500],
 ])('the y domain of %j is %s to %s', (values, min, max) => {
   expect(getYDomain(values)).toMatchObject({ min, max });
+});
+
+test.each([
+  [200, ['Mon', 'Tue', 'Wed', 'Thu']],
+  [60, ['Mon', '', '', 'Thu']],
+])('an x axis of width %s has the labels %j', (plotWidth, expected) => {
+  expect(selectAxisLabels(['Mon', 'Tue', 'Wed', 'Thu'], plotWidth)).toEqual(expected);
 });
 
 test('the summary of a series without values says so', () => {

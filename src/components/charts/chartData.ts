@@ -13,6 +13,10 @@ export interface ChartSeries extends LegendItem {
   values: readonly (Decimal | null)[];
 }
 
+/** The library's line chart has no option for it. */
+export const Y_TICK_COUNT = 4;
+const AXIS_GLYPH_WIDTH = 6;
+const AXIS_LABEL_GAP = 8;
 /** Gives an all-zero chart integer ticks. */
 const ALL_ZERO_MAX = 3;
 
@@ -31,14 +35,45 @@ export function formatAxisValue(value: number, locale: string): string {
     : formatQuantity(value, locale);
 }
 
+/** Returns the library's distance between ticks over `span`: 1, 2 or 5 times a power of ten. */
+function getTickStep(span: number): number {
+  const rawStep = span / Y_TICK_COUNT;
+  const magnitude = 10 ** Math.floor(Math.log10(rawStep));
+  const ratio = rawStep / magnitude;
+  if (ratio >= Math.sqrt(50)) return 10 * magnitude;
+  if (ratio >= Math.sqrt(10)) return 5 * magnitude;
+  return ratio >= Math.sqrt(2) ? 2 * magnitude : magnitude;
+}
+
+/** The library's `nice` option rounds to a finer step than its ticks, so it can end between two. */
+function expandToTicks(min: number, max: number): { min: number; max: number } {
+  const step = getTickStep(max - min);
+  const domain = { min: Math.floor(min / step) * step, max: Math.ceil(max / step) * step };
+  const hasLargerStep = getTickStep(domain.max - domain.min) > step;
+  return hasLargerStep ? expandToTicks(domain.min, domain.max) : domain;
+}
+
 /**
- * Returns a y domain that includes 0 and ends above it. Otherwise the library centers an all-zero
- * series between -1 and 1, and fills a negative area from the bottom edge instead of the axis.
+ * Returns a y domain that includes 0 and ends on a tick above it. Otherwise the library centers an
+ * all-zero series between -1 and 1, and fills a negative area from the bottom edge.
  */
 export function getYDomain(values: readonly number[]) {
   const min = Math.min(0, ...values);
-  const max = Math.max(0, ...values) || -min / 10 || ALL_ZERO_MAX;
-  return { min, max, nice: true };
+  return expandToTicks(min, Math.max(0, ...values) || -min / 10 || ALL_ZERO_MAX);
+}
+
+/** Blanks the `labels` that do not fit `plotWidth`, and always keeps the first and the last. */
+export function selectAxisLabels(labels: readonly string[], plotWidth: number): string[] {
+  const lastIndex = labels.length - 1;
+  const labelWidth = Math.max(...labels.map(({ length }) => length)) * AXIS_GLYPH_WIDTH;
+  // The last label ends at its point, and the others are centered on theirs.
+  const minDistance = 1.5 * labelWidth + AXIS_LABEL_GAP;
+  const minStep = Math.max(1, Math.ceil((minDistance * lastIndex) / plotWidth));
+  const intervalCount = Math.max(1, Math.floor(lastIndex / minStep));
+  const indices = Array.from({ length: intervalCount + 1 }, (_value, index) =>
+    Math.round((index * lastIndex) / intervalCount),
+  );
+  return labels.map((label, index) => (indices.includes(index) ? label : ''));
 }
 
 /** Returns the sentence that a screen reader gets in place of the plotted `series`. */
