@@ -9,11 +9,13 @@ import { Figure } from './Figure';
 import { FittedText } from './FittedText';
 import { useMoneyFormat } from './FormatProvider';
 import type { TypographyProps } from './Typography';
+import { useHasLargeText } from './useIsCompact';
 
 const BLOCK_VARIANTS: TextVariant[] = ['display', 'title', 'figure'];
 
-/** The width that the gutters, a card's padding, a leading tile and a chevron take from a row. */
-const MAX_ROW_INSET = 144;
+/** The width that the gutters, a card's padding and a chevron take from a row. */
+const ROW_INSET = 94;
+const LEADING_TILE_INSET = 50;
 
 interface AmountProps extends Pick<TypographyProps, 'variant' | 'tone' | 'weight' | 'align'> {
   value: Decimal;
@@ -36,6 +38,7 @@ export function Amount({
   align,
 }: AmountProps) {
   const { width } = useWindowDimensions();
+  const maxWidth = width - ROW_INSET - (useHasLargeText() ? 0 : LEADING_TILE_INSET);
   const defaultFormat = useMoneyFormat();
   const format = { ...defaultFormat, currency: currency ?? defaultFormat.currency };
   const hasMinusSign = isUnitPrice ? isNegative(value) : isDisplayedAsNegative(value, format);
@@ -48,5 +51,5 @@ export function Amount({
   } satisfies TypographyProps;
 
   if (isBlock ?? BLOCK_VARIANTS.includes(variant)) return <Figure {...textProps} />;
-  return <FittedText {...textProps} isTabular width={width - MAX_ROW_INSET} />;
+  return <FittedText {...textProps} isTabular width={maxWidth} />;
 }

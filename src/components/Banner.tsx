@@ -8,7 +8,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import { useIsCompact } from './useIsCompact';
+import { useHasLargeText } from './useIsCompact';
 
 interface BannerProps {
   icon: IconName;
@@ -19,10 +19,14 @@ interface BannerProps {
 
 export function Banner({ icon, message, tone = 'textMuted', action }: BannerProps) {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
     <View
-      style={[styles.banner, !isCompact && styles.inline, tone === 'negative' && styles.negative]}
+      style={[
+        styles.banner,
+        !hasLargeText && styles.inline,
+        tone === 'negative' && styles.negative,
+      ]}
     >
       <View style={styles.content}>
         <Icon name={icon} size={17} tone={tone} />
@@ -39,7 +43,7 @@ export function Banner({ icon, message, tone = 'textMuted', action }: BannerProp
       {action && (
         <Touchable
           onPress={action.onPress}
-          style={[styles.action, isCompact && styles.stackedAction]}
+          style={[styles.action, hasLargeText && styles.stackedAction]}
         >
           <Typography variant="callout" weight="semibold">
             {action.label}

@@ -10,7 +10,6 @@ test.each([
   render(
     <ConfirmDialog
       isOpen
-      isDestructive
       title="Unpair Nakano?"
       message="Its data is deleted."
       confirmLabel="Unpair"

@@ -12,19 +12,16 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
+/** Asks before a destructive action. */
 export function ConfirmDialog({
   isOpen,
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -48,20 +45,20 @@ export function ConfirmDialog({
           onAccessibilityEscape={onCancel}
           style={styles.dialog}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             <Typography variant="heading" isHeader>
               {title}
             </Typography>
-            <Typography tone="textMuted" style={styles.message}>
-              {message}
-            </Typography>
-            <Button
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+            <Typography tone="textMuted">{message}</Typography>
           </ScrollView>
+          <View style={styles.actions}>
+            <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
+            <Button variant="secondary" label="Cancel" onPress={onCancel} />
+          </View>
         </View>
       </View>
     </Modal>
@@ -85,6 +82,6 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  message: { marginBottom: SPACING.md },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.md },
 }));

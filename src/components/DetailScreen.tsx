@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
+import { HeaderBar } from './HeaderBar';
 import { Icon } from './Icon';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { TextSlot } from './TextSlot';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { BottomInsetContext } from './useScrollPadding';
 
 interface DetailScreenProps {
   title?: string;
@@ -33,10 +36,11 @@ export function DetailScreen({
   content = 'scroll',
   children,
 }: DetailScreenProps) {
+  const insets = useSafeAreaInsets();
   const Body = content === 'scroll' ? ScrollContent : View;
   return (
-    <Screen>
-      <View style={styles.toolbar}>
+    <Screen edges={footer ? ['top', 'bottom'] : ['top']}>
+      <HeaderBar style={styles.toolbar}>
         {onBack && (
           <Touchable
             aria-label={backLabel ? `Back to ${backLabel}` : 'Back'}
@@ -50,13 +54,15 @@ export function DetailScreen({
           </Touchable>
         )}
         <View style={styles.action}>{action}</View>
-      </View>
-      <Body style={styles.body}>
-        <TextSlot variant="title" isHeader style={content === 'list' && styles.listTitle}>
-          {title}
-        </TextSlot>
-        {children}
-      </Body>
+      </HeaderBar>
+      <BottomInsetContext value={footer ? 0 : insets.bottom}>
+        <Body style={styles.body}>
+          <TextSlot variant="title" isHeader style={content === 'list' && styles.listTitle}>
+            {title}
+          </TextSlot>
+          {children}
+        </Body>
+      </BottomInsetContext>
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Tile } from './Tile';
 import { Typography } from './Typography';
+import { useHasLargeText } from './useIsCompact';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,11 +17,14 @@ interface EmptyStateProps {
 
 /** Centers itself in the free height of its parent, which should scroll for large text. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
-      <Tile size={72}>
-        <Icon name={icon} size={34} tone="accent" />
-      </Tile>
+    <View style={[styles.container, hasLargeText && styles.dense]}>
+      {!hasLargeText && (
+        <Tile size={72}>
+          <Icon name={icon} size={34} tone="accent" />
+        </Tile>
+      )}
       <View style={styles.text}>
         <Typography variant="heading" align="center" isHeader>
           {title}
@@ -29,7 +33,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
           {message}
         </Typography>
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.button} />}
     </View>
   );
 }
@@ -43,5 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  dense: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
   text: { gap: SPACING.sm, width: '100%', maxWidth: 400 },
+  button: { minWidth: 132, maxWidth: '100%' },
 });

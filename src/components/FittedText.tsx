@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-import { getFontScaleLimit, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import { TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 import { getFittedFontSize } from './textFit';
 import { Typography, type TypographyProps } from './Typography';
+import { useFontScaleLimit } from './useFontScaleLimit';
 
 export interface FittedTextProps extends Omit<TypographyProps, 'style'> {
   variant: TextVariant;
@@ -18,7 +19,7 @@ export function FittedText({ width, unbrokenTexts, ...textProps }: FittedTextPro
   const { fontScale } = useWindowDimensions();
   const { variant, children } = textProps;
   const metrics = TEXT_VARIANTS[variant];
-  const maxFontSize = metrics.fontSize * Math.min(fontScale, getFontScaleLimit(variant));
+  const maxFontSize = metrics.fontSize * Math.min(fontScale, useFontScaleLimit(variant));
   const fontSize = Math.min(
     ...(unbrokenTexts ?? [children]).map((text) => getFittedFontSize(text, width, maxFontSize)),
   );

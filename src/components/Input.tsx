@@ -2,15 +2,18 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeProvider';
-import { getFontScaleLimit, getFontStyle, TEXT_VARIANTS } from '@/theme/typography';
+import { getFontStyle, TEXT_VARIANTS } from '@/theme/typography';
+
+import { useFontScaleLimit } from './useFontScaleLimit';
 
 /** The themed text input of `SearchField` and `TextField`, which draw its focus border. */
 export function Input({ style, ...inputProps }: TextInputProps & { value: string }) {
   const { colors, isDark } = useTheme();
+  const fontScaleLimit = useFontScaleLimit('body');
   return (
     <TextInput
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={getFontScaleLimit('body')}
+      maxFontSizeMultiplier={fontScaleLimit}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       style={[

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+  type DimensionValue,
+} from 'react-native';
 
 import type { HapticType } from '@/lib/haptics';
-import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 
 import { Icon } from './Icon';
@@ -10,15 +15,23 @@ import { SplitRow } from './SplitRow';
 import { TextSlot } from './TextSlot';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useHasLargeText } from './useIsCompact';
 
-/** `trailing` moves to its own line when it would leave the text less than this width. */
 const MIN_TEXT_WIDTH = 108;
+const MAX_SHORT_TITLE_LENGTH = 20;
+const MIN_LONG_TITLE_PERCENT = 55;
+
+/** `trailing` moves to its own line when it would leave the text less than the returned width. */
+function getMinTextWidth(title: string, fontScale: number): DimensionValue {
+  if (title.length <= MAX_SHORT_TITLE_LENGTH) return MIN_TEXT_WIDTH * fontScale;
+  return `${Math.min(100, MIN_LONG_TITLE_PERCENT * fontScale)}%`;
+}
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
-  titleTone?: Tone;
   subtitle?: ReactNode;
   subtitleVariant?: 'label' | 'mono';
+  /** Decoration, which is left out when large text needs its width. */
   leading?: ReactNode;
   /** Values and chips, which wrap below the text when they do not fit beside it. */
   trailing?: ReactNode;
@@ -31,7 +44,6 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
-  titleTone,
   subtitle,
   subtitleVariant = 'label',
   leading,
@@ -43,14 +55,13 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <SplitRow style={styles.body}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Typography variant="row" tone={titleTone}>
-            {title}
-          </Typography>
+        <View style={[styles.text, { flexBasis: getMinTextWidth(title, fontScale) }]}>
+          <Typography variant="row">{title}</Typography>
           <TextSlot variant={subtitleVariant} tone="textMuted">
             {subtitle}
           </TextSlot>

@@ -1,15 +1,7 @@
-import { Fragment } from 'react';
-import { View } from 'react-native';
-
-import { Divider } from './Divider';
-import { RadioRow } from './RadioRow';
+import { RadioGroup, type RadioGroupProps } from './RadioGroup';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface OptionSheetProps<Value> extends SheetProps {
-  options: readonly { value: Value; label: string; description?: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+type OptionSheetProps<Value> = SheetProps & Omit<RadioGroupProps<Value>, 'label'>;
 
 /** A single choice. It calls `onClose` before `onChange`, which can then open another sheet. */
 export function OptionSheet<Value extends string | number | null>({
@@ -26,19 +18,7 @@ export function OptionSheet<Value extends string | number | null>({
 
   return (
     <Sheet {...sheetProps}>
-      <View role="radiogroup">
-        {options.map((option, index) => (
-          <Fragment key={String(option.value)}>
-            {index > 0 && <Divider />}
-            <RadioRow
-              title={option.label}
-              subtitle={option.description}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          </Fragment>
-        ))}
-      </View>
+      <RadioGroup label={sheetProps.title} options={options} value={value} onChange={selectValue} />
       {children}
     </Sheet>
   );

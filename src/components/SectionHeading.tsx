@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SplitRow } from './SplitRow';
 import { TextSlot } from './TextSlot';
@@ -14,7 +14,7 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, trailing, style }: SectionHeadingProps) {
   return (
     <SplitRow style={style}>
-      <Typography variant="overline" tone="textMuted" isHeader>
+      <Typography variant="overline" tone="textMuted" isHeader style={styles.title}>
         {title}
       </Typography>
       <TextSlot variant="mono" tone="textMuted">
@@ -23,3 +23,5 @@ export function SectionHeading({ title, trailing, style }: SectionHeadingProps) 
     </SplitRow>
   );
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });

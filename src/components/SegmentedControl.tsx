@@ -8,7 +8,7 @@ import { TIMING } from '@/theme/motion';
 import { FittedText } from './FittedText';
 import { TAB_LIST_ROLE } from './tabListRole';
 import { Touchable } from './Touchable';
-import { useIsCompact } from './useIsCompact';
+import { useHasLargeText, useIsCompact } from './useIsCompact';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
 /** The distance from the touch target to the track, and from the track to the thumb. */
@@ -30,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const { width, onLayout } = useMeasuredWidth();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const thumbIndex = useDerivedValue(() => withTiming(selectedIndex, TIMING));
@@ -57,14 +58,14 @@ export function SegmentedControl<Value extends string | number>({
           aria-selected={index === selectedIndex}
           haptic="selection"
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, hasLargeText && styles.padded]}
         >
           <FittedText
             variant={isCompact ? 'label' : 'callout'}
             weight="semibold"
             align="center"
             tone={index === selectedIndex ? 'text' : 'textMuted'}
-            width={width / options.length - SPACING.sm}
+            width={width / options.length - (hasLargeText ? SPACING.lg : SPACING.sm)}
             unbrokenTexts={words}
           >
             {option.label}
@@ -94,4 +95,5 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.selected,
   },
   segment: { flex: 1, justifyContent: 'center', paddingVertical: 10 },
+  padded: { paddingHorizontal: SPACING.xs },
 }));

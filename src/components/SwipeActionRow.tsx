@@ -44,6 +44,7 @@ export function SwipeActionRow({ action, onPress, ...touchableProps }: SwipeActi
       renderRightActions={() => (
         <Touchable
           aria-hidden={!isSwiped}
+          tabIndex={isSwiped ? 0 : -1}
           haptic="selection"
           onPress={runAction}
           style={styles.action}

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { defineStyles } from '@/theme/defineStyles';
-import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/layout';
 import { TIMING } from '@/theme/motion';
 
 import { Typography } from './Typography';
@@ -29,10 +29,12 @@ const useStyles = defineStyles((colors) => ({
   toast: {
     alignSelf: 'center',
     maxWidth: MAX_CONTENT_WIDTH,
-    marginHorizontal: GUTTER,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
+    // Separates a dark toast from the camera picture.
+    borderWidth: 1,
+    borderColor: colors.textMuted,
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },

@@ -3,13 +3,9 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
-import {
-  getFontScaleLimit,
-  getFontStyle,
-  TEXT_VARIANTS,
-  type Font,
-  type TextVariant,
-} from '@/theme/typography';
+import { getFontStyle, TEXT_VARIANTS, type Font, type TextVariant } from '@/theme/typography';
+
+import { useFontScaleLimit } from './useFontScaleLimit';
 
 export interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -24,7 +20,8 @@ export function Typography({
   variant = 'body',
   tone = 'text',
   weight,
-  align,
+  // With "auto", a right-to-left name would leave the edge that its subtitle starts at.
+  align = 'left',
   isTabular,
   isHeader,
   style,
@@ -32,11 +29,12 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const { colors } = useTheme();
+  const fontScaleLimit = useFontScaleLimit(variant);
   const { font, ...metrics } = TEXT_VARIANTS[variant];
   return (
     <Text
       role={isHeader ? 'heading' : undefined}
-      maxFontSizeMultiplier={getFontScaleLimit(variant)}
+      maxFontSizeMultiplier={fontScaleLimit}
       style={[
         metrics,
         getFontStyle(weight ?? font, Children.toArray(children).join('')),

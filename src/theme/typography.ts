@@ -53,5 +53,6 @@ export function getFontStyle(font: Font, text: string): TextStyle {
 
 /** Large variants scale less, as in the platforms' own type scales, so that words stay whole. */
 export function getFontScaleLimit(variant: TextVariant): number {
+  if (variant === 'heading') return 1.7;
   return TEXT_VARIANTS[variant].fontSize > TEXT_VARIANTS.heading.fontSize ? 1.4 : 2;
 }

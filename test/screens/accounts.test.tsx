@@ -96,7 +96,7 @@ describe('Balances', () => {
     await renderPath('/accounts', {});
 
     expect(await screen.findByText('No accounts yet')).toBeOnTheScreen();
-    expect(await screen.findByText(/once your POS sends it/)).toBeOnTheScreen();
+    expect(await screen.findByText(/once the desktop sends it/)).toBeOnTheScreen();
   });
 });
 

@@ -228,7 +228,7 @@ describe('pace', () => {
   it('explains the missing chart when there are no sales', async () => {
     await renderSyncedApp('/', { snapshot });
 
-    expect(await screen.findByText(/the day's first sale/)).toBeOnTheScreen();
+    expect(await screen.findByText(/the day’s first sale/)).toBeOnTheScreen();
   });
 
   it('shows the figures but no comparison while the sales are incomplete', async () => {

@@ -36,7 +36,7 @@ export function CashFlowCard() {
     <ChartCard title="Cash flow">
       <Typography tone="textMuted">
         {isComplete
-          ? 'Money in and out appears here once your POS sends it.'
+          ? 'Money in and out appears here once the desktop sends it.'
           : 'The chart appears once the sync has finished.'}
       </Typography>
     </ChartCard>

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 
 import type { AlertDay, AlertEntry } from '@/queries/alertHistory';
-import { GUTTER, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 
 import { SectionHeading } from '../SectionHeading';
+import { useScrollPadding } from '../useScrollPadding';
 import { AlertNotices } from './AlertNotices';
 import { AlertRow } from './AlertRow';
 
@@ -23,6 +24,7 @@ function getRowKey(row: Row, index: number): string {
 }
 
 export function AlertList({ days, refreshControl }: AlertListProps) {
+  const padding = useScrollPadding();
   const rows = days.flatMap((day): Row[] => [day, ...day.entries]);
   return (
     <FlashList
@@ -41,13 +43,12 @@ export function AlertList({ days, refreshControl }: AlertListProps) {
         )
       }
       ListHeaderComponent={AlertNotices}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={padding}
       refreshControl={refreshControl}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
   heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -11,7 +11,6 @@ import { CardSegment, type SegmentPosition } from '../CardSegment';
 import { Dot } from '../Dot';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import { useIsCompact } from '../useIsCompact';
 import { openListedAlert } from './alertNavigation';
 
 const ICONS = {
@@ -27,7 +26,6 @@ interface AlertRowProps extends SegmentPosition {
 
 export function AlertRow({ entry: { alert, profile, isUnread }, isFirst, isLast }: AlertRowProps) {
   const runtime = useRuntime();
-  const isCompact = useIsCompact();
   const { locale } = runtime.services.device;
   const { title, detail } = describeAlert(alert, { locale, currency: profile.currency });
   const details = [detail, profile.name, formatTime(alert.createdAt, profile.timeZone)];
@@ -37,7 +35,7 @@ export function AlertRow({ entry: { alert, profile, isUnread }, isFirst, isLast 
         aria-label={`${isUnread ? 'Unread, ' : ''}${title}, ${details.join(', ')}`}
         title={title}
         subtitle={details.join(' · ')}
-        leading={!isCompact && <IconTile {...ICONS[alert.type]} />}
+        leading={<IconTile {...ICONS[alert.type]} />}
         accessory={isUnread && <Dot tone="accent" />}
         onPress={() => openListedAlert(runtime, createAlertTarget(profile.id, alert))}
       />

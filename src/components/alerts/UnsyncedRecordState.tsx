@@ -14,7 +14,7 @@ import { getRecordHref } from './alertNavigation';
 
 const TITLES = {
   sales: 'This sale has not synced yet',
-  products: 'This stock has not synced yet',
+  products: 'This stock level has not synced yet',
   parties: 'This balance has not synced yet',
 };
 

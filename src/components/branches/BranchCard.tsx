@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { snapshotQuery } from '@/queries/dashboard';
 import { useBranch, useBusinessToday } from '@/stores/branchHooks';
@@ -15,6 +15,8 @@ import { Typography } from '../Typography';
 import { BranchStatusChip } from './BranchStatusChip';
 import { SalesCountLabel } from './SalesCountLabel';
 
+/** The status moves to its own line when it would leave the name less than this width. */
+const MIN_NAME_WIDTH = 120;
 /** By the status of a query that has no sales to show. */
 const NO_SALES_MESSAGES = {
   loading: 'Loading…',
@@ -25,6 +27,7 @@ const NO_SALES_MESSAGES = {
 
 /** The name, status and sales of the scoped branch. */
 export function BranchCard({ isActive }: { isActive: boolean }) {
+  const { fontScale } = useWindowDimensions();
   const { profile } = useBranch();
   const today = useBusinessToday();
   const isOnline = useDevice((state) => state.isOnline);
@@ -34,7 +37,7 @@ export function BranchCard({ isActive }: { isActive: boolean }) {
   return (
     <Card isHighlighted={isActive}>
       <SplitRow style={styles.header}>
-        <View style={styles.name}>
+        <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <Typography variant="row" weight="semibold" style={styles.shrinkable}>
             {profile.name}
           </Typography>
@@ -68,7 +71,7 @@ export function BranchCard({ isActive }: { isActive: boolean }) {
 
 const styles = StyleSheet.create({
   header: { rowGap: SPACING.xs, marginBottom: SPACING.sm },
-  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinkable: { flexShrink: 1 },
   footer: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

@@ -46,7 +46,6 @@ export function BranchListItem({ isEditing }: { isEditing: boolean }) {
       {isEditing && <Button {...unpairAction} variant="destructive" label={`Unpair ${name}`} />}
       <ConfirmDialog
         isOpen={isConfirming}
-        isDestructive
         title={`Unpair ${name}?`}
         message="Its saved data and alerts are removed from this phone. Your books on the desktop stay as they are. To pair again, scan a new code."
         confirmLabel="Unpair"

@@ -1,19 +1,20 @@
-import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBranch } from '@/stores/branchHooks';
 import { SPACING } from '@/theme/layout';
 
 import { Icon } from '../Icon';
+import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { BranchSheet } from './BranchSheet';
 
-/** The name shares one line with the header's buttons; larger text would leave a few letters. */
-const MAX_NAME_SCALE = 1.3;
+/** In a narrower window, an enlarged name would leave a few letters beside the header's buttons. */
+const MIN_SCALING_WIDTH = 360;
 
-/** `children` appear below the branch name, as part of the button. */
-export function BranchSwitcher({ children }: PropsWithChildren) {
+export function BranchSwitcher() {
+  const { width } = useWindowDimensions();
   const { profile } = useBranch();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -26,15 +27,15 @@ export function BranchSwitcher({ children }: PropsWithChildren) {
         <View style={styles.nameRow}>
           <Typography
             variant="heading"
-            numberOfLines={children ? 1 : 2}
-            maxFontSizeMultiplier={MAX_NAME_SCALE}
+            numberOfLines={1}
+            allowFontScaling={width >= MIN_SCALING_WIDTH}
             style={styles.name}
           >
             {profile.name}
           </Typography>
           <Icon name="chevron-down" size={16} />
         </View>
-        {children}
+        <SyncStatusLine />
       </Touchable>
       <BranchSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ViewfinderProps } from '@/services/camera';
@@ -8,13 +8,14 @@ import { defineStyles } from '@/theme/defineStyles';
 import { RADIUS } from '@/theme/layout';
 
 import { EmptyState } from '../EmptyState';
-import { Typography } from '../Typography';
+import { TextSlot } from '../TextSlot';
 import { BusyOverlay } from './BusyOverlay';
 import { FramedViewfinder } from './FramedViewfinder';
 import { useCameraPermission } from './useCameraPermission';
 
 interface CodeScannerProps extends Pick<ViewfinderProps, 'codeKind' | 'onScan'> {
-  hint: string;
+  /** An instruction or a failure. Above the picture, it is never off screen or under a toast. */
+  hint: ReactNode;
   /** Shown over the picture while a code is processed. `onScan` is still called. */
   busyLabel?: string;
 }
@@ -32,7 +33,7 @@ export function CodeScanner({ hint, busyLabel, ...viewfinderProps }: CodeScanner
       <EmptyState
         icon="camera-outline"
         title="Camera access is off"
-        message={'Tillsight uses the camera only to read codes.\nIt takes no photos.'}
+        message="Tillsight uses the camera only to read codes. It takes no photos."
         action={{ label: 'Open settings', onPress: () => void device.openSettings() }}
       />
     );
@@ -49,7 +50,7 @@ export function CodeScanner({ hint, busyLabel, ...viewfinderProps }: CodeScanner
   }
   return (
     <>
-      <Typography tone="textMuted">{hint}</Typography>
+      <TextSlot tone="textMuted">{hint}</TextSlot>
       <View style={styles.viewport}>
         {permission === 'granted' && isFocused && (
           <FramedViewfinder {...viewfinderProps} onError={() => setHasFailed(true)} />

@@ -18,7 +18,7 @@ export function DashboardScreen() {
         ) : result.data ? (
           <DashboardContent snapshot={result.data} />
         ) : (
-          <UnpublishedState title="No daily figures yet" subject="the day's summary" />
+          <UnpublishedState title="No daily figures yet" subject="the day’s summary" />
         )}
       </SyncedScrollContent>
     </Screen>

@@ -36,7 +36,9 @@ export function FigureCards({ snapshot, isToday, onOpenSales }: FigureCardsProps
     debtorCount.status === 'ready' && debtorCount.isComplete && debtorCount.data > 0;
 
   return (
-    <StatGrid>
+    <StatGrid
+      amounts={[snapshot.revenue, snapshot.profit, snapshot.expenses, snapshot.customerDuesTotal]}
+    >
       <StatCard
         icon="receipt-outline"
         label="Sales count"

@@ -17,7 +17,7 @@ const TITLE = 'Through the day';
 
 const FALLBACK_MESSAGES = {
   incomplete: 'The chart appears when the sales have loaded.',
-  empty: "The chart starts when the desktop sends the day's first sale.",
+  empty: 'The chart starts when the desktop sends the day’s first sale.',
   error: 'Could not open the saved sales.',
 };
 

@@ -55,7 +55,7 @@ export function PartyList({
       keyExtractor={(row) => (typeof row === 'string' ? row : `party:${row.party.id}`)}
       getItemType={(row) => typeof row}
       renderItem={renderRow}
-      ItemSeparatorComponent={Divider}
+      ItemSeparatorComponent={RowSeparator}
       ListEmptyComponent={emptyState}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -79,6 +79,16 @@ export function PartyList({
       }
     />
   );
+}
+
+function RowSeparator({
+  leadingItem,
+  trailingItem,
+}: {
+  leadingItem: DuesRow;
+  trailingItem: DuesRow;
+}) {
+  return typeof leadingItem === 'string' || typeof trailingItem === 'string' ? null : <Divider />;
 }
 
 const styles = StyleSheet.create({

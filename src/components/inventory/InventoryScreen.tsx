@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatQuantity } from '@/domain/numberFormat';
 import { inventoryQuery, type InventoryFilter } from '@/queries/inventory';
@@ -8,6 +8,7 @@ import { useCacheQuery } from '@/stores/useCacheQuery';
 import { GUTTER, SPACING } from '@/theme/layout';
 
 import { useMoneyFormat } from '../FormatProvider';
+import { HeaderBar } from '../HeaderBar';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 import { SegmentedControl } from '../SegmentedControl';
@@ -49,7 +50,7 @@ export function InventoryScreen() {
 
   return (
     <Screen edges={[]}>
-      <View style={styles.controls}>
+      <HeaderBar style={styles.controls}>
         <SearchField
           label="Search products"
           placeholder="Name, SKU or barcode"
@@ -67,7 +68,7 @@ export function InventoryScreen() {
           value={filter.segment}
           onChange={(segment) => updateFilter({ segment })}
         />
-      </View>
+      </HeaderBar>
       {listing.entries.length > 0 ? (
         <ProductList listing={listing} isComplete={isComplete} />
       ) : (

@@ -12,6 +12,7 @@ import { useMoneyFormat } from '../FormatProvider';
 import { ListRow } from '../ListRow';
 import { getProductHref } from '../navigation/recordLinks';
 import { Typography } from '../Typography';
+import { useHasLargeText } from '../useIsCompact';
 import { StockChip } from './StockChip';
 
 interface ProductRowProps {
@@ -28,11 +29,12 @@ function formatSubtitle({ product, segment }: ProductRowProps, locale: string): 
 
 export function ProductRow({ product, segment }: ProductRowProps) {
   const { locale } = useMoneyFormat();
+  const hasLargeText = useHasLargeText();
   const status = getStockStatus(product);
   const stockLevel = (
     <>
       <StockChip status={status} isShort />
-      <View style={styles.stock}>
+      <View style={hasLargeText ? styles.inlineStock : styles.stock}>
         <Typography
           variant="row"
           weight="semibold"
@@ -59,4 +61,14 @@ export function ProductRow({ product, segment }: ProductRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ stock: { flexShrink: 1, minWidth: 52, gap: 2 } });
+const styles = StyleSheet.create({
+  stock: { flexShrink: 1, minWidth: 52, gap: 2 },
+  inlineStock: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+});

@@ -34,6 +34,7 @@ export function LedgerRow({ item, kind, widths, today }: LedgerRowProps) {
   const format = useMoneyFormat();
   const memo = item.memo.trim() || 'Entry';
   const date = item.businessDate && formatRecordDate(item.businessDate, today, 'D MMM');
+  const MemoLayout = widths ? View : SplitRow;
   const filledColumns = AMOUNT_COLUMNS.filter(
     ({ field }) => field === 'runningBalance' || !isZero(item[field]),
   );
@@ -75,12 +76,14 @@ export function LedgerRow({ item, kind, widths, today }: LedgerRowProps) {
       aria-label={[memo, date, ...amountLabels].filter(Boolean).join(', ')}
       style={[styles.row, widths && styles.columns]}
     >
-      <View style={widths && styles.memoColumn}>
-        <Typography weight="medium">{memo}</Typography>
+      <MemoLayout style={widths && styles.memoColumn}>
+        <Typography weight="medium" style={styles.memo}>
+          {memo}
+        </Typography>
         <TextSlot variant="label" tone="textMuted">
           {date}
         </TextSlot>
-      </View>
+      </MemoLayout>
       {AMOUNT_COLUMNS.map(renderCell)}
     </View>
   );
@@ -113,4 +116,5 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 11, rowGap: SPACING.xs, columnGap: COLUMN_GAP },
   columns: { flexDirection: 'row', alignItems: 'center' },
   memoColumn: { flex: 1 },
+  memo: { maxWidth: '100%' },
 });

@@ -19,6 +19,8 @@ const MAX_COLUMN_PADDING = 8;
 const MIN_AMOUNT_WIDTH = 62;
 /** Fits a memo such as "INV-20417" on one line. */
 const MIN_MEMO_WIDTH = 80;
+/** Keeps long amounts on a tablet from squeezing the memo. */
+const MIN_MEMO_FRACTION = 0.24;
 
 type AmountField = (typeof AMOUNT_COLUMNS)[number]['field'];
 /** Null when the columns do not fit, so that each row stacks. */
@@ -45,7 +47,8 @@ export function getColumnWidths(
     runningBalance: getWidth(entries.map((entry) => entry.runningBalance).concat(openingBalance)),
   };
   const usedWidth = Object.values(widths).reduce((sum, width) => sum + width + COLUMN_GAP, 0);
-  const freeWidth = rowWidth - usedWidth - MIN_MEMO_WIDTH * fontScale;
+  const minMemoWidth = Math.max(MIN_MEMO_WIDTH * fontScale, MIN_MEMO_FRACTION * rowWidth);
+  const freeWidth = rowWidth - usedWidth - minMemoWidth;
   if (freeWidth < 0) return null;
   const padding = Math.min(MAX_COLUMN_PADDING, Math.floor(freeWidth / AMOUNT_COLUMNS.length));
   return {

@@ -49,7 +49,7 @@ export function UnlockPrompt({ onUnlock }: { onUnlock: () => void }) {
         <EmptyState
           icon="lock-open-outline"
           title="This phone has no screen lock"
-          message="App lock needs one. Set a screen lock in your phone's settings, or continue with app lock turned off."
+          message="App lock needs one. Set a screen lock in your phone’s settings, or continue with app lock turned off."
           action={{ label: 'Continue', onPress: unlockOrDisable }}
         />
       )}

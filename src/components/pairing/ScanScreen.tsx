@@ -13,12 +13,17 @@ export function ScanScreen() {
       ) : (
         <CodeScanner
           codeKind="pairing"
-          hint="Point the camera at the code on your desktop POS."
+          hint={
+            attempt.status === 'failed' ? (
+              <FailureBanner attempt={attempt} onRetry={submitCode} />
+            ) : (
+              'Point the camera at the code on your desktop POS.'
+            )
+          }
           busyLabel={attempt.status === 'pending' ? 'Pairing…' : undefined}
           onScan={handleScan}
         />
       )}
-      {attempt.status === 'failed' && <FailureBanner attempt={attempt} onRetry={submitCode} />}
     </StackScreen>
   );
 }

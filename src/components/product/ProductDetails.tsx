@@ -36,7 +36,7 @@ export function ProductDetails({ product }: { product: Product }) {
         </Typography>
       </View>
       {isStockTracked && <StockCard product={product} />}
-      <StatGrid>
+      <StatGrid amounts={[product.price, product.cost]}>
         <StatCard label="Price" icon="pricetag-outline" amount={product.price} isUnitPrice />
         <StatCard label="Cost" icon="cart-outline" amount={product.cost} isUnitPrice />
       </StatGrid>

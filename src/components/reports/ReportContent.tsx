@@ -32,7 +32,7 @@ export function ReportContent({ report }: { report: Report }) {
         />
       )}
       <SectionHeading title={formatDateRange(timeline.startDate, timeline.endDate)} />
-      <StatGrid>
+      <StatGrid amounts={[revenue, profit]}>
         <StatCard
           label="Revenue"
           amount={revenue}
@@ -49,7 +49,7 @@ export function ReportContent({ report }: { report: Report }) {
         />
       </StatGrid>
       <ReportChart timeline={timeline} salesCount={report.salesCount} />
-      <StatGrid>
+      <StatGrid amounts={revenuePerSale ? [revenuePerSale] : []}>
         <StatCard
           label="Revenue per sale"
           {...(revenuePerSale ? { amount: revenuePerSale } : { value: '—' })}

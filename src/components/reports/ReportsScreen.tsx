@@ -8,12 +8,13 @@ import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
 import { QueryFallback } from '../sync/QueryFallback';
 import { SyncedScrollContent } from '../sync/SyncedScrollContent';
+import { useIsCompact } from '../useIsCompact';
 import { DashboardFigures } from './DashboardFigures';
 import { ReportContent } from './ReportContent';
 import { ReportSkeleton } from './ReportSkeleton';
 
 const PERIOD_LABELS = { today: 'Today', d7: '7 days', d30: '30 days', month: 'This month' };
-const PERIOD_OPTIONS = REPORT_PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
+const COMPACT_PERIOD_LABELS = { ...PERIOD_LABELS, month: 'Month' };
 
 interface ReportsScreenProps {
   period: ReportPeriod;
@@ -22,13 +23,14 @@ interface ReportsScreenProps {
 
 export function ReportsScreen({ period, onPeriodChange }: ReportsScreenProps) {
   const { timeZone, dayStartHour } = useBranch().profile;
+  const labels = useIsCompact() ? COMPACT_PERIOD_LABELS : PERIOD_LABELS;
   const result = useCacheQuery(reportQuery, { period, timeZone, dayStartHour });
   return (
     <Screen edges={[]}>
       <SyncedScrollContent collections={['reports']}>
         <SegmentedControl
           label="Period"
-          options={PERIOD_OPTIONS}
+          options={REPORT_PERIODS.map((value) => ({ value, label: labels[value] }))}
           value={period}
           onChange={onPeriodChange}
         />

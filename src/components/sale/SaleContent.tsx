@@ -52,7 +52,7 @@ export function SaleContent({ sale, customer, units }: SaleDetailData) {
         <EmptyState
           icon="document-text-outline"
           title="No receipt"
-          message="Your POS sent this sale without a receipt."
+          message="The desktop sent this sale without a receipt."
           action={{ label: 'Show details', onPress: () => setSegment('details') }}
         />
       )}

@@ -45,7 +45,7 @@ export function NoSalesState({ filter, isComplete, ...controls }: NoSalesStatePr
     <EmptyState
       icon="receipt-outline"
       title="No sales yet"
-      message={`Sales from the last ${RETENTION_DAY_COUNT} days appear here once your POS sends them.`}
+      message={`Sales from the last ${RETENTION_DAY_COUNT} days appear here once the desktop sends them.`}
       action={{ label: 'Check again', onPress: syncBranch }}
     />
   );

@@ -10,6 +10,7 @@ import type { IsoDate } from '@contract/fields';
 import { Divider } from '../Divider';
 import { SyncedList } from '../sync/SyncedList';
 import { Typography } from '../Typography';
+import { useHasLargeText } from '../useIsCompact';
 import { DayHeading } from './DayHeading';
 import { SaleRow } from './SaleRow';
 
@@ -44,6 +45,7 @@ function getRowKey(row: Row, index: number): string {
 export function SaleList({ data, hasTotals, onDateViewed }: SaleListProps) {
   const { filter, days, customers, hasOlderDays } = data;
   const { rows, headingIndices } = flattenDays(days);
+  const hasLargeText = useHasLargeText();
   const footerLabel = filter.searchText ? 'Searching older days…' : 'Loading older days…';
   return (
     <SyncedList
@@ -51,7 +53,8 @@ export function SaleList({ data, hasTotals, onDateViewed }: SaleListProps) {
       data={rows}
       keyExtractor={getRowKey}
       getItemType={(row) => (isDay(row) ? 'day' : 'sale')}
-      stickyHeaderIndices={headingIndices}
+      // With large text, a sticky heading would cover a third of the list.
+      stickyHeaderIndices={hasLargeText ? undefined : headingIndices}
       renderItem={({ item, target }) =>
         isDay(item) ? (
           <DayHeading day={item} hasTotals={hasTotals} isSticky={target === 'StickyHeader'} />

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatTime } from '@/domain/dateFormat';
 import { formatCount } from '@/domain/numberFormat';
 import { getCustomerLabel, type SaleSummary } from '@/domain/saleSummary';
 import { useBranch } from '@/stores/branchHooks';
+import { SPACING } from '@/theme/layout';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { Amount } from '../Amount';
 import { useMoneyFormat } from '../FormatProvider';
@@ -16,19 +18,21 @@ import { PaymentStatusChip } from './PaymentStatusChip';
 export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerName?: string }) {
   const { timeZone } = useBranch().profile;
   const { locale } = useMoneyFormat();
-  const details = [
-    `${formatTime(sale.createdAt, timeZone)} ·`,
-    getCustomerLabel(sale.customerId, customerName),
-    `· ${formatCount(sale.productCount, 'product', locale)}`,
-  ];
-  // Separate texts keep a long name to one line, and a right-to-left name from reordering the rest.
+  const { fontScale } = useWindowDimensions();
+  // Separate texts keep a right-to-left name from reordering the rest.
   const subtitle = (
-    <View style={styles.details}>
-      {details.map((text, index) => (
-        <Typography key={index} variant="label" tone="textMuted" numberOfLines={1}>
-          {text}
+    <View style={[styles.details, { maxHeight: TEXT_VARIANTS.label.lineHeight * fontScale }]}>
+      <View style={styles.timeAndCustomer}>
+        <Typography variant="label" tone="textMuted">
+          {formatTime(sale.createdAt, timeZone)}&nbsp;·&nbsp;
         </Typography>
-      ))}
+        <Typography variant="label" tone="textMuted" numberOfLines={1} style={styles.customer}>
+          {getCustomerLabel(sale.customerId, customerName)}
+        </Typography>
+      </View>
+      <Typography variant="label" tone="textMuted">
+        &nbsp;· {formatCount(sale.productCount, 'product', locale)}
+      </Typography>
     </View>
   );
   return (
@@ -52,7 +56,15 @@ export function SaleRow({ sale, customerName }: { sale: SaleSummary; customerNam
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+  // A product count that does not fit beside the name wraps out of view.
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xxl,
+    overflow: 'hidden',
+  },
+  timeAndCustomer: { flexDirection: 'row', maxWidth: '100%' },
+  customer: { flexShrink: 1 },
   // The minimum width aligns the chips of most rows.
   total: { minWidth: 68, alignItems: 'flex-end' },
 });

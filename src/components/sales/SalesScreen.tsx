@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { saleListQuery } from '@/queries/saleList';
 import { GUTTER, SPACING } from '@/theme/layout';
 
+import { HeaderBar } from '../HeaderBar';
 import { Screen } from '../Screen';
 import { SkeletonList } from '../SkeletonList';
 import { CollectionNotice } from '../sync/CollectionNotice';
@@ -22,11 +23,11 @@ export function SalesScreen() {
 
   return (
     <Screen edges={[]}>
-      <View style={styles.header}>
+      <HeaderBar style={styles.header}>
         <CollectionNotice collections={saleListQuery.collections} />
         {result.status !== 'noCache' && <SalesToolbar controls={controls} result={result} />}
         {isReady && <DashboardSalesLine data={result.data} />}
-      </View>
+      </HeaderBar>
       {isReady && (result.data.days.length > 0 || result.data.hasOlderDays) ? (
         <SaleList data={result.data} hasTotals={result.isComplete} onDateViewed={markDateViewed} />
       ) : (

@@ -72,7 +72,6 @@ export function ClearCacheRow() {
         title="Clear cached data?"
         message={buildConfirmationMessage(branches, isOnline)}
         confirmLabel="Clear"
-        isDestructive
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}
       />

@@ -5,9 +5,11 @@ import { useSettings } from '@/stores/hooks';
 import { SPACING } from '@/theme/layout';
 
 import { Card } from '../Card';
+import { RadioGroup } from '../RadioGroup';
 import { SectionHeading } from '../SectionHeading';
 import { SegmentedControl } from '../SegmentedControl';
 import { Typography } from '../Typography';
+import { useHasLargeText } from '../useIsCompact';
 
 const MODE_OPTIONS = [
   { value: 'auto', label: 'Automatic' },
@@ -16,7 +18,7 @@ const MODE_OPTIONS = [
 ] as const;
 
 const MODE_DESCRIPTIONS: Record<Settings['syncMode'], string> = {
-  auto: 'While the app is open, check for changes every',
+  auto: 'While the app is open, check every',
   live: 'While the app is open, changes appear as they happen.',
   manual: 'Syncs when you pull down or tap the sync button.',
 };
@@ -30,11 +32,13 @@ export function SyncSettings() {
   const syncMode = useSettings((state) => state.syncMode);
   const intervalSec = useSettings((state) => state.intervalSec);
   const updateSettings = useSettings((state) => state.updateSettings);
+  // Segments would shrink large text back to the regular size.
+  const Picker: typeof SegmentedControl = useHasLargeText() ? RadioGroup : SegmentedControl;
   return (
     <>
       <SectionHeading title="Sync" />
       <Card style={styles.card}>
-        <SegmentedControl
+        <Picker
           label="Sync mode"
           options={MODE_OPTIONS}
           value={syncMode}
@@ -44,7 +48,7 @@ export function SyncSettings() {
           {MODE_DESCRIPTIONS[syncMode]}
         </Typography>
         {syncMode === 'auto' && (
-          <SegmentedControl
+          <Picker
             label="Sync interval"
             options={INTERVAL_OPTIONS}
             value={intervalSec}

@@ -15,7 +15,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
           <EmptyState
             icon="warning-outline"
             title="Something went wrong"
-            message="Tillsight could not show this screen. Your store's records are not affected."
+            message="Tillsight could not show this screen. Your store’s records are not affected."
             action={{ label: 'Try again', onPress: retry }}
           />
         </ScrollContent>

@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBranches } from '@/stores/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -9,12 +10,13 @@ export function RootStack() {
   useNotificationTaps();
   const hasBranch = useBranches((state) => state.branches.length > 0);
   const { colors, isDark } = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Protected guard={hasBranch}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="branches" />

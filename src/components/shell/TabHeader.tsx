@@ -3,26 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSyncAction, useSyncActivity } from '@/stores/branchHooks';
-import { GUTTER, MAX_CONTENT_WIDTH, MIN_PHONE_WIDTH, SPACING } from '@/theme/layout';
+import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
 
 import { AlertBell } from '../alerts/AlertBell';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
+import { HeaderBar } from '../HeaderBar';
 import { IconButton } from '../IconButton';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
-import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { useIsCompact } from '../useIsCompact';
 
 export function TabHeader() {
   const insets = useSafeAreaInsets();
   const { isSyncing } = useSyncActivity();
-  const isCompact = useIsCompact(MIN_PHONE_WIDTH);
+  const isCompact = useIsCompact();
   const syncBranch = useSyncAction();
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
-      <View style={styles.row}>
+    <HeaderBar style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
+      <View style={[styles.row, isCompact && styles.compactRow]}>
         <View style={styles.branch}>
-          <BranchSwitcher>{!isCompact && <SyncStatusLine />}</BranchSwitcher>
+          <BranchSwitcher />
         </View>
         <IconButton icon="sync-outline" label="Sync now" isBusy={isSyncing} onPress={syncBranch} />
         <AlertBell />
@@ -32,9 +32,8 @@ export function TabHeader() {
           onPress={() => router.navigate('/settings')}
         />
       </View>
-      {isCompact && <SyncStatusLine />}
       <ConnectionBanner />
-    </View>
+    </HeaderBar>
   );
 }
 
@@ -48,5 +47,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  compactRow: { gap: 0 },
   branch: { flex: 1 },
 });

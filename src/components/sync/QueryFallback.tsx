@@ -61,7 +61,7 @@ function NoCacheState({ skeleton }: { skeleton: ReactNode }) {
       <EmptyState
         icon="desktop-outline"
         title="Waiting for the desktop"
-        message="Your POS has not sent any figures yet. Keep it open and online."
+        message="The desktop has not sent any figures yet. Keep it open and online."
         action={{ ...action, label: 'Check again' }}
       />
     );
@@ -71,7 +71,7 @@ function NoCacheState({ skeleton }: { skeleton: ReactNode }) {
     <EmptyState
       icon="cloud-download-outline"
       title={title}
-      message="Sync to load this branch's figures."
+      message="Sync to load this branch’s figures."
       action={{ ...action, label: 'Sync' }}
     />
   );

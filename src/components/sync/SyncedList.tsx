@@ -1,11 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useSyncAction } from '@/stores/branchHooks';
-import { GUTTER, SPACING } from '@/theme/layout';
 
+import { useScrollPadding } from '../useScrollPadding';
 import { usePullToSync } from './usePullToSync';
 
 interface SyncedListProps<Item> extends FlashListProps<Item> {
@@ -17,6 +16,7 @@ interface SyncedListProps<Item> extends FlashListProps<Item> {
 export function SyncedList<Item>({ filterKey, ...listProps }: SyncedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const refreshControl = usePullToSync(useSyncAction());
+  const padding = useScrollPadding();
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -29,13 +29,9 @@ export function SyncedList<Item>({ filterKey, ...listProps }: SyncedListProps<It
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={padding}
       refreshControl={refreshControl}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xl },
-});

@@ -12,7 +12,7 @@ export function UnpublishedState({ title, subject }: { title: string; subject: s
     <EmptyState
       icon="desktop-outline"
       title={title}
-      message={`Your POS has not sent ${subject}. Keep it open and online.`}
+      message={`The desktop has not sent ${subject}. Keep it open and online.`}
       action={isRevoked ? SCAN_AGAIN_ACTION : syncAction}
     />
   );
