@@ -38,5 +38,5 @@ export function RankedBars({ items }: RankedBarsProps) {
 
 const styles = StyleSheet.create({
   item: { justifyContent: 'center', gap: SPACING.xs, paddingVertical: 5 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', maxWidth: '100%' },
 });
