@@ -9,7 +9,7 @@ import type { RecordOf } from '@contract/documents';
 
 import type { PartitionFile, Partitions } from './cacheIndex';
 import type { PartitionEdits } from './partitionEdits';
-import { getRetentionDate } from './partitioning';
+import { getOldestDate } from './partitioning';
 
 /** Holds a catalog of 20,000 products together with about a week of a large store's sales. */
 const MEMORY_CACHE_TEXT_LENGTH = 20_000_000;
@@ -58,7 +58,7 @@ export function createPartitionStorage(files: FileStore, memory: MemoryCache, di
     const file = {
       fileName: `${name}.${key}.${Math.random().toString(36).slice(2)}.json`,
       textLength: text.length,
-      oldestDate: records.map((record) => getRetentionDate(name, record)).sort()[0] ?? null,
+      oldestDate: getOldestDate(name, records),
     };
     await files.writeFile(directory, file.fileName, text);
     memory.set(file, async () => records);

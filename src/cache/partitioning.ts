@@ -60,3 +60,14 @@ export function getRetentionDate<Name extends CollectionName>(
 ): IsoDate | null {
   return LAYOUTS[name].getRetentionDate?.(record) ?? null;
 }
+
+/** Returns the earliest retention date of `records`, which must not be empty. */
+export function getOldestDate<Name extends CollectionName>(
+  name: Name,
+  records: RecordOf<Name>[],
+): IsoDate | null {
+  const getDate = LAYOUTS[name].getRetentionDate;
+  return getDate
+    ? records.map(getDate).reduce((left, right) => (right < left ? right : left))
+    : null;
+}

@@ -4,6 +4,7 @@ import { StyleSheet, type ScrollViewProps } from 'react-native';
 import type { AlertDay, AlertEntry } from '@/queries/alertHistory';
 import { SPACING } from '@/theme/layout';
 
+import { ListCell } from '../ListCell';
 import { SectionHeading } from '../SectionHeading';
 import { useScrollPadding } from '../useScrollPadding';
 import { AlertNotices } from './AlertNotices';
@@ -29,6 +30,7 @@ export function AlertList({ days, refreshControl }: AlertListProps) {
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={getRowKey}
       getItemType={(row) => (isEntry(row) ? 'alert' : 'day')}
       renderItem={({ item, index }) =>

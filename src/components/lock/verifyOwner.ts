@@ -1,6 +1,6 @@
 import type { ScreenLockService } from '@/services/device';
 
-export type VerificationResult = 'verified' | 'refused' | 'notEnrolled';
+type VerificationResult = 'verified' | 'refused' | 'notEnrolled';
 
 /** Shows the system prompt if the phone has a screen lock. A platform error counts as `refused`. */
 export async function verifyOwner(

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 
 import { useSyncAction } from '@/stores/branchHooks';
 
+import { ListCell } from '../ListCell';
 import { useScrollPadding } from '../useScrollPadding';
 import { usePullToSync } from './usePullToSync';
 
@@ -26,6 +27,7 @@ export function SyncedList<Item>({ filterKey, ...listProps }: SyncedListProps<It
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
