@@ -41,6 +41,11 @@
       0 24px 64px rgb(0 0 0 / 50%);
   }
 
+  /* The safe-area library measures this element's padding, which a desktop browser leaves at 0. */
+  body > div[style*='safe-area-inset'] {
+    padding: 24px 0 16px !important;
+  }
+
   .stand-in .card.panel {
     inset: 0 auto 0 calc(50% + 85px);
   }

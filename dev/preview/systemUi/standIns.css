@@ -79,6 +79,10 @@
   overflow: auto;
   background: var(--background);
 }
+.stand-in.viewfinder :is(button, input) {
+  min-height: 34px;
+  padding-block: 0;
+}
 .viewfinder .code-form {
   grid-template-columns: 1fr auto;
   align-items: end;
