@@ -92,13 +92,13 @@ describe('Clear cached data', () => {
     expect(await readCachedIds(runtime, pos, 'products')).toEqual(['product-1']);
   });
 
-  it('warns that a revoked branch cannot load its data again', async () => {
+  it('warns first that a revoked branch cannot load its data again', async () => {
     const { pos } = await renderSettings();
     await act(async () => pos.revokeDevice(pos.listDevices()[0].id));
 
     await pressButton('Clear cached data');
 
-    expect(await screen.findByText(/Harbor Street is no longer paired/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Harbor Street is no longer paired/)).toBeOnTheScreen();
   });
 
   it('reports a failure', async () => {

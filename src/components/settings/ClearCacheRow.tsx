@@ -29,18 +29,18 @@ function useCacheSizeLabel(branches: PairedBranch[]): string {
   return label;
 }
 
+/** The warnings come first, because with large text the end of the message needs scrolling. */
 function buildConfirmationMessage(branches: PairedBranch[], isOnline: boolean): string {
-  const paragraphs = [
-    'This removes the saved figures of every branch from this phone. Your pairings and settings stay, and nothing changes on the desktop.',
-  ];
-  for (const { pairing } of branches) {
-    if (!pairing.isRevoked) continue;
-    paragraphs.push(
-      `${pairing.profile.name} is no longer paired, so its figures cannot load again until you scan a new code.`,
+  const warnings = branches
+    .filter(({ pairing }) => pairing.isRevoked)
+    .map(
+      ({ pairing }) =>
+        `${pairing.profile.name} is no longer paired, so its figures cannot load again until you scan a new code.`,
     );
-  }
-  if (!isOnline) paragraphs.push('You are offline, so nothing will show until you reconnect.');
-  return paragraphs.join('\n\n');
+  if (!isOnline) warnings.push('You are offline, so nothing will show until you reconnect.');
+  const explanation =
+    'Clearing removes the saved figures of every branch from this phone. Your pairings and settings stay, and nothing changes on the desktop.';
+  return [...warnings, explanation].join('\n\n');
 }
 
 export function ClearCacheRow() {
